@@ -64,4 +64,6 @@ export interface Adapters {
   storage: KeyValueStorage;
   sharing: Sharing;
   triggerHaptic(): void;
+  /** Themes what the system draws: the window, the keyboard and the share sheet. */
+  applyNativeTheme(theme: "system" | "light" | "dark", backgroundColor: string): void;
 }

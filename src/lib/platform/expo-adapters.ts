@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Haptics from "expo-haptics";
-import { Platform } from "react-native";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, Platform } from "react-native";
 import type { Adapters } from "./adapters";
 import { expoDatabaseFiles } from "./expo-database-files";
 import { expoSharing } from "./expo-sharing";
@@ -20,4 +21,8 @@ export const expoAdapters: Adapters = {
   storage: AsyncStorage,
   sharing: expoSharing,
   triggerHaptic,
+  applyNativeTheme(theme, backgroundColor) {
+    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+    void setBackgroundColorAsync(backgroundColor);
+  },
 };

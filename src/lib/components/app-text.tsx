@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import type { ColorName } from "@/src/lib/theme/palettes";
+import { FONTS, TEXT_STYLES, type TextVariant } from "@/src/lib/theme/typography";
+import { usePalette } from "@/src/lib/theme/use-palette";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({ variant = "body", color = "text", isCentered, style, ...props }: AppTextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      {...props}
+      style={[TEXT_STYLES[variant], { color: palette[color] }, isCentered && styles.centered, style]}
+    />
+  );
+}
+
+export function SecondaryText(props: AppTextProps): ReactNode {
+  return <AppText variant="secondary" color="secondaryText" {...props} />;
+}
+
+/** Bold text inside another text, at that text's size. */
+export function StrongText({ children }: { children: ReactNode }): ReactNode {
+  return <Text style={[styles.strong, { color: usePalette().text }]}>{children}</Text>;
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
+  strong: { fontFamily: FONTS.sansBold },
+});

@@ -1,0 +1,72 @@
+import clamp from "lodash/clamp";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { joinMorphemes, type MorphemePart } from "@/src/lib/esperanto/morpheme";
+import { useSettings } from "@/src/lib/stores/settings-store";
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from "@/src/lib/theme/layout";
+import { FONTS, SERIF_LINE_HEIGHT_RATIO, WORD_SIZES } from "@/src/lib/theme/typography";
+import { usePalette } from "@/src/lib/theme/use-palette";
+import { MorphemeText } from "./morpheme-text";
+
+interface MorphemeWordProps {
+  morphemes: readonly MorphemePart[];
+  fontSize?: number;
+  maxFontSizeMultiplier?: number;
+  /** "none" inside a control whose label already has the word. */
+  role?: "group" | "heading" | "none";
+  isCentered?: boolean;
+}
+
+/** Groups `morphemes` by word, so that a phrase wraps at its spaces before it wraps inside a word. */
+function groupByWord(morphemes: readonly MorphemePart[]): MorphemePart[][] {
+  const words: MorphemePart[][] = [[]];
+  for (const morpheme of morphemes) {
+    words.at(-1)?.push(morpheme);
+    if (morpheme.text.endsWith(" ")) words.push([]);
+  }
+  return words;
+}
+
+/** An Esperanto word or phrase with colored morphemes. A screen reader reads it whole. */
+export function MorphemeWord(props: MorphemeWordProps): ReactNode {
+  const { morphemes, fontSize = WORD_SIZES.row, role = "group" } = props;
+  const palette = usePalette();
+  const hasColors = useSettings((settings) => settings.morphemeColors);
+  const text = joinMorphemes(morphemes);
+  const words = groupByWord(hasColors ? morphemes : [{ text, kind: "other" }]);
+  const textStyle = { fontFamily: FONTS.serifBold, fontSize, lineHeight: Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO) };
+  const lineStyle = [styles.line, props.isCentered && styles.centered];
+  const accessibilityProps = role === "none" ? {} : { accessible: true, role, "aria-label": text };
+
+  return (
+    <View {...accessibilityProps} style={lineStyle}>
+      {words.map((word, wordIndex) => (
+        <View key={wordIndex} style={lineStyle}>
+          {word.map((morpheme, index) => (
+            <MorphemeText key={index} kind={morpheme.kind} palette={palette} maxFontSizeMultiplier={props.maxFontSizeMultiplier} style={textStyle}>
+              {morpheme.text}
+            </MorphemeText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The mean width of a Literata letter and its share of the gaps, relative to the font size. */
+const LETTER_WIDTH_RATIO = 0.57;
+const MIN_HEADLINE_FONT_SIZE = 22;
+
+/** A large `MorphemeWord` that shrinks to fit one line, and wraps once it reaches a minimum size. */
+export function HeadlineWord({ fontSize = WORD_SIZES.detail, ...props }: MorphemeWordProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 4 * PAGE_MARGIN;
+  const letterCount = joinMorphemes(props.morphemes).length;
+  const fittingSize = Math.floor(availableWidth / (letterCount * LETTER_WIDTH_RATIO * fontScale));
+  return <MorphemeWord {...props} fontSize={clamp(fittingSize, MIN_HEADLINE_FONT_SIZE, fontSize)} />;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: 2, maxWidth: "100%" },
+  centered: { justifyContent: "center" },
+});

@@ -1,0 +1,59 @@
+import { Portal } from "@rn-primitives/portal";
+import { useEffect, useId, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+import { Snackbar } from "@/src/lib/components/feedback/snackbar";
+import { useAnnouncement } from "@/src/lib/components/hooks/use-announcement";
+
+const useOverlayStore = create(() => ({ openCount: 0 }));
+
+function changeOpenCount(difference: number): void {
+  useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + difference }));
+}
+
+export function useHasOverlay(): boolean {
+  return useOverlayStore(({ openCount }) => openCount > 0);
+}
+
+export interface OverlayProps {
+  /** Also the name that a screen reader announces. */
+  title: string;
+  /** Called for Android back, VoiceOver's escape gesture and a tap outside. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer above all screens, open while it is mounted. Its children render in the portal
+ * host, so they cannot use the navigation hooks of the screen that opens it.
+ */
+export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+  const portalName = useId();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(title);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    changeOpenCount(1);
+    return () => changeOpenCount(-1);
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal name={portalName}>
+      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {children}
+        <Snackbar style={{ top: insets.top + 8 }} />
+      </View>
+    </Portal>
+  );
+}

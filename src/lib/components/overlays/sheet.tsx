@@ -1,0 +1,82 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/src/lib/components/app-text";
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, PAGE_MARGIN, RADII } from "@/src/lib/theme/layout";
+import { usePalette } from "@/src/lib/theme/use-palette";
+import { Overlay, type OverlayProps } from "./overlay";
+
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Close"
+      style={[style, { backgroundColor: usePalette().scrim }]}
+    />
+  );
+}
+
+// The library's own background and handle present themselves to screen readers as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().surface }]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: usePalette().divider }]} />;
+}
+
+interface SheetProps extends OverlayProps {
+  /** False when the content has its own heading. */
+  showsTitle?: boolean;
+  /** For a sheet that starts with a text field, which then stays above the keyboard. */
+  isFullHeight?: boolean;
+}
+
+/** A scrolling bottom sheet, as tall as its content. */
+export function Sheet({ title, showsTitle = true, isFullHeight, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <BottomSheet
+        // The default merges the whole sheet into one accessibility element.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + MIN_TOUCH_TARGET}
+        onClose={onClose}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: sideMargin }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          <View style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
+            {showsTitle && <AppText role="heading" variant="barTitle" style={styles.title}>{title}</AppText>}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, pointerEvents: "none" },
+  handle: { alignSelf: "center", width: 36, height: 4, marginVertical: 8, borderRadius: RADII.pill },
+  title: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
+});
