@@ -1,7 +1,7 @@
-import { findFunctionWord } from "@/src/lib/esperanto/function-words";
-import { listRootTexts, type Morpheme } from "@/src/lib/esperanto/morpheme";
+import type { Morpheme } from "@/src/lib/esperanto/morpheme";
 import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 import { inferPartOfSpeech } from "@/src/lib/esperanto/part-of-speech-inference";
+import { listFamilyRoots } from "@/src/lib/esperanto/root-families";
 import { tokenizeText } from "@/src/lib/esperanto/tokenizer";
 import { computeFrequencyRanks } from "./frequency";
 import type { SourceData } from "./source-data";
@@ -32,10 +32,7 @@ export function analyzeEntries(source: SourceData): AnalyzedEntry[] {
       ...entry,
       pos,
       morphemes,
-      // A phrase that contains "de" is no relative of "de".
-      familyRoots: listRootTexts(morphemes).filter(
-        (root) => pos !== "phrase" || !findFunctionWord(root),
-      ),
+      familyRoots: listFamilyRoots(morphemes, pos),
       frequencyRank,
       isCommon: frequencyRank !== null && frequencyRank <= COMMON_ENTRY_COUNT,
     };

@@ -66,10 +66,10 @@ async function insertRoots(
     for (const root of new Set(entry.familyRoots)) familyByRoot.get(root)?.push(entry);
   }
 
-  const rootRows = roots.map(({ id, root, weight, replacementRootId, family }) => ({
+  const rootRows = roots.map(({ id, root, weight, meaning, replacementRootId, family }) => ({
     id,
     text: root,
-    meaning: getRootMeaning(root, family),
+    meaning: meaning || getRootMeaning(root, family),
     weight,
     entryCount: family.length,
     replacementRootId,

@@ -1,5 +1,6 @@
 import { removeInfinitiveMarker, removeParentheses } from "@/src/lib/database/search-index/terms";
 import { findAffix } from "@/src/lib/esperanto/affixes";
+import { findFunctionWord } from "@/src/lib/esperanto/function-words";
 import type { AnalyzedEntry } from "./analyzed-entries";
 
 /** Returns the shortest wording of the entry's main sense: "to sell (goods)" gives "sell". */
@@ -16,7 +17,9 @@ export function getRootMeaning(root: string, family: readonly AnalyzedEntry[]): 
     );
   // An adverb comes late because it is derived: bon- is "good", although "bone" is more common.
   const baseWord =
-    findWord([""]) ?? findWord(["o", "a", "i"]) ?? findWord(["o", "a", "e", "oj", "aj"], true);
+    findWord(findFunctionWord(root) ? [""] : []) ??
+    findWord(["o", "a", "i"]) ??
+    findWord(["o", "a", "e", "oj", "aj", ""], true);
   if (baseWord) return getShortSense(baseWord);
   return findAffix(root)?.meaning ?? (family[0] ? `as in ${family[0].headword}` : "");
 }

@@ -9,6 +9,8 @@ export interface SourceRoot {
   id: number;
   root: string;
   weight: number;
+  /** Replaces the meaning that the root's base word gives, unless empty. */
+  meaning: string;
   /** Set on a retired root. */
   replacementRootId: number | null;
 }
@@ -22,6 +24,7 @@ const rootRowSchema = z.object({
   id: idSchema,
   root: lowercaseWordSchema.min(2).max(MAX_ROOT_LENGTH),
   weight: z.coerce.number().int().positive(),
+  meaning: z.string(),
   replacementRootId: z
     .literal("")
     .transform(() => null)

@@ -10,12 +10,23 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({ variant = "body", color = "text", isCentered, style, ...props }: AppTextProps): ReactNode {
+export function AppText({
+  variant = "body",
+  color = "text",
+  isCentered,
+  style,
+  ...props
+}: AppTextProps): ReactNode {
   const palette = usePalette();
   return (
     <Text
       {...props}
-      style={[TEXT_STYLES[variant], { color: palette[color] }, isCentered && styles.centered, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }

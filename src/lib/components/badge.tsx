@@ -14,8 +14,14 @@ export function Badge({ label, tone = "accent" }: BadgeProps): ReactNode {
   const palette = usePalette();
   const isAccent = tone === "accent";
   return (
-    <View style={[styles.badge, { backgroundColor: isAccent ? palette.accentSurface : palette.page }]}>
-      <AppText variant="captionStrong" color={isAccent ? "accent" : "secondaryText"} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+    <View
+      style={[styles.badge, { backgroundColor: isAccent ? palette.accentSurface : palette.page }]}
+    >
+      <AppText
+        variant="captionStrong"
+        color={isAccent ? "accent" : "secondaryText"}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

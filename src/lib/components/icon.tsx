@@ -63,5 +63,12 @@ interface IconProps {
 /** Decorative: the enclosing control carries the label. */
 export function Icon({ name, color = "secondaryText", size = 24 }: IconProps): ReactNode {
   const palette = usePalette();
-  return <MaterialDesignIcons aria-hidden name={GLYPH_BY_PURPOSE[name]} color={palette[color]} size={size} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={GLYPH_BY_PURPOSE[name]}
+      color={palette[color]}
+      size={size}
+    />
+  );
 }

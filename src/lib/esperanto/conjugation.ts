@@ -5,12 +5,12 @@ export const TRANSITIVITIES = ["transitive", "intransitive", "both"] as const;
 export type Transitivity = (typeof TRANSITIVITIES)[number];
 
 export const VERB_FORMS = [
-  { ending: "i", name: "Infinitive", meaning: "to do" },
-  { ending: "as", name: "Present", meaning: "does, is doing" },
-  { ending: "is", name: "Past", meaning: "did, has done" },
-  { ending: "os", name: "Future", meaning: "will do" },
-  { ending: "us", name: "Conditional", meaning: "would do" },
-  { ending: "u", name: "Volitive", meaning: "do it! let’s do" },
+  { ending: "i", name: "Infinitive" },
+  { ending: "as", name: "Present" },
+  { ending: "is", name: "Past" },
+  { ending: "os", name: "Future" },
+  { ending: "us", name: "Conditional" },
+  { ending: "u", name: "Volitive" },
 ] as const;
 
 export const PARTICIPLES = [

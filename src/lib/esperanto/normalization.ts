@@ -49,3 +49,8 @@ export function replaceWords(text: string, replaceWord: (word: string) => string
 export function listWords(text: string): string[] {
   return text.match(WORD) ?? [];
 }
+
+/** True when white space separates at least two words of `text`. */
+export function hasSeveralWords(text: string): boolean {
+  return text.split(/\s+/).filter((token) => /\p{L}/u.test(token)).length > 1;
+}

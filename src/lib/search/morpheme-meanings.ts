@@ -46,8 +46,10 @@ export async function explainMorphemes(
   });
 }
 
-/** Returns a sum such as "dog + offspring + small", or "" for a word with a single part. */
+/** Returns a sum such as "dog + offspring + small". */
 export function summarizeMeanings(parts: readonly ExplainedMorpheme[]): string {
-  const meanings = parts.filter(({ kind }) => kind !== "ending").map(({ meaning }) => meaning);
-  return meanings.length > 1 ? meanings.join(" + ") : "";
+  return parts
+    .filter(({ kind }) => kind !== "ending")
+    .map(({ meaning }) => meaning)
+    .join(" + ");
 }

@@ -40,3 +40,13 @@ export function rankResults(results: readonly SearchResult[], query: SearchQuery
   }
   return [...resultByEntryRef.values()];
 }
+
+/** Returns a text such as "past tense of manĝi", or undefined for a literal match. */
+export function describeInflection({
+  entry,
+  senseIndex,
+  inflection,
+}: SearchResult): string | undefined {
+  if (!inflection) return undefined;
+  return `${inflection.rule.description} of ${senseIndex === null ? entry.eo : inflection.lemma}`;
+}

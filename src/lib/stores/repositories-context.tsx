@@ -22,7 +22,13 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Reads are local and cheap, and only a write makes one stale.
-      queries: { networkMode: "always", retry: false, staleTime: Infinity, gcTime: 0, structuralSharing: false },
+      queries: {
+        networkMode: "always",
+        retry: false,
+        staleTime: Infinity,
+        gcTime: 0,
+        structuralSharing: false,
+      },
     },
   });
 }
@@ -43,7 +49,10 @@ interface RepositoriesProviderProps {
   children: ReactNode;
 }
 
-export function RepositoriesProvider({ repositories, children }: RepositoriesProviderProps): ReactNode {
+export function RepositoriesProvider({
+  repositories,
+  children,
+}: RepositoriesProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   useEffect(
     () =>

@@ -1,8 +1,11 @@
+import { useCallback } from "react";
 import { z } from "zod";
 import { create } from "zustand";
 import type { KeyValueStorage } from "@/src/lib/platform/adapters";
+import { useAdapters } from "@/src/lib/platform/adapters-context";
 import { createTaskQueue } from "@/src/lib/platform/task-queue";
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "./settings";
+import { attemptAction } from "./snackbar-store";
 import { readStoredJson } from "./stored-json";
 
 export const SETTINGS_STORAGE_KEY = "settings";
@@ -32,4 +35,14 @@ export function saveSettings(storage: KeyValueStorage, changes: Partial<Settings
     await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(fields));
     useSettings.setState(settingsSchema.parse(fields));
   });
+}
+
+/** Returns a function that saves settings, reports a failure, and resolves to whether it succeeded. */
+export function useChangeSettings(): (changes: Partial<Settings>) => Promise<boolean> {
+  const { storage } = useAdapters();
+  return useCallback(
+    (changes) =>
+      attemptAction("Couldn’t save your settings.", () => saveSettings(storage, changes)),
+    [storage],
+  );
 }

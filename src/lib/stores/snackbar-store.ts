@@ -6,7 +6,9 @@ export interface SnackbarMessage {
   onUndo?: () => void;
 }
 
-export const useSnackbarStore = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+export const useSnackbarStore = create<{ message: SnackbarMessage | null }>(() => ({
+  message: null,
+}));
 
 export function showSnackbar(text: string, onUndo?: () => void): void {
   useSnackbarStore.setState({ message: { text, onUndo } });

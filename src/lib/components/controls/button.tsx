@@ -10,12 +10,13 @@ import { Touchable } from "./touchable";
 
 type ButtonVariant = "primary" | "tonal" | "destructive" | "text";
 
-const COLORS_BY_VARIANT: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
-  primary: { background: "accent", foreground: "onAccent" },
-  tonal: { background: "accentSurface", foreground: "accent" },
-  destructive: { background: "error", foreground: "onError" },
-  text: { foreground: "accent" },
-};
+const COLORS_BY_VARIANT: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> =
+  {
+    primary: { background: "accent", foreground: "onAccent" },
+    tonal: { background: "accentSurface", foreground: "accent" },
+    destructive: { background: "error", foreground: "onError" },
+    text: { foreground: "accent" },
+  };
 
 interface ButtonProps {
   label: string;
@@ -26,7 +27,14 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = "primary", icon, isDisabled, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  icon,
+  isDisabled,
+  style,
+}: ButtonProps): ReactNode {
   const palette = usePalette();
   const { background, foreground } = COLORS_BY_VARIANT[variant];
   return (
@@ -34,7 +42,11 @@ export function Button({ label, onPress, variant = "primary", icon, isDisabled, 
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, background && [styles.filled, { backgroundColor: palette[background] }], style]}
+      style={[
+        styles.button,
+        background && [styles.filled, { backgroundColor: palette[background] }],
+        style,
+      ]}
     >
       {icon && <Icon name={icon} color={foreground} size={20} />}
       <AppText

@@ -21,7 +21,9 @@ export function ChipList({ labels, onPress }: ChipListProps): ReactNode {
           onPress={() => onPress(label)}
           style={[styles.chip, { backgroundColor: palette.surface, borderColor: palette.divider }]}
         >
-          <AppText variant="bodyStrong" color="accent">{label}</AppText>
+          <AppText variant="bodyStrong" color="accent">
+            {label}
+          </AppText>
         </Touchable>
       ))}
     </View>
@@ -30,5 +32,11 @@ export function ChipList({ labels, onPress }: ChipListProps): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  chip: { justifyContent: "center", maxWidth: "100%", borderRadius: RADII.pill, borderWidth: 1, paddingHorizontal: 20 },
+  chip: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    paddingHorizontal: 20,
+  },
 });

@@ -14,7 +14,13 @@ export function ClearAllButton(props: ClearAllButtonProps): ReactNode {
   return (
     <>
       <Button variant="text" label="Clear all" onPress={() => setIsConfirming(true)} />
-      {isConfirming && <ConfirmActionDialog {...props} confirmLabel="Clear all" onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <ConfirmActionDialog
+          {...props}
+          confirmLabel="Clear all"
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

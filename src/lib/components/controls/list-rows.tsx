@@ -16,14 +16,24 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-function RowContent({ icon, label, description, value, isDestructive }: RowContentProps): ReactNode {
+function RowContent({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive,
+}: RowContentProps): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} color={isDestructive ? "error" : "secondaryText"} />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
-          <AppText color={isDestructive ? "error" : "text"} style={styles.wrappingText}>{label}</AppText>
-          {value !== undefined && <SecondaryText style={styles.wrappingText}>{value}</SecondaryText>}
+          <AppText color={isDestructive ? "error" : "text"} style={styles.wrappingText}>
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <SecondaryText style={styles.wrappingText}>{value}</SecondaryText>
+          )}
         </View>
         {description !== undefined && <SecondaryText>{description}</SecondaryText>}
       </View>
@@ -36,7 +46,10 @@ function getRowLabel({ label, value, description }: RowContentProps): string {
 }
 
 /** A row that opens a screen, sheet or dialog. */
-export function LinkRow({ onPress, ...content }: RowContentProps & { onPress: () => void }): ReactNode {
+export function LinkRow({
+  onPress,
+  ...content
+}: RowContentProps & { onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={getRowLabel(content)} onPress={() => onPress()} style={styles.row}>
       <RowContent {...content} />
@@ -60,7 +73,13 @@ interface CheckableRowProps extends RowContentProps {
 
 export function RadioRow({ isChecked, onPress, ...content }: CheckableRowProps): ReactNode {
   return (
-    <Touchable role="radio" aria-label={getRowLabel(content)} aria-checked={isChecked} onPress={onPress} style={styles.row}>
+    <Touchable
+      role="radio"
+      aria-label={getRowLabel(content)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
       <RowContent {...content} />
       {isChecked && <Icon name="selected" color="accent" />}
     </Touchable>
@@ -70,7 +89,13 @@ export function RadioRow({ isChecked, onPress, ...content }: CheckableRowProps):
 /** The whole row is the switch, so its touch target has the full size. */
 export function SwitchRow({ isChecked, onPress, ...content }: CheckableRowProps): ReactNode {
   return (
-    <Touchable role="switch" aria-label={getRowLabel(content)} aria-checked={isChecked} onPress={onPress} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={getRowLabel(content)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
       <RowContent {...content} />
       <SwitchIndicator isOn={isChecked} />
     </Touchable>
@@ -78,8 +103,21 @@ export function SwitchRow({ isChecked, onPress, ...content }: CheckableRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 12,
+  },
   texts: { flex: 1 },
-  firstLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: 12 },
+  firstLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 12,
+  },
   wrappingText: { flexShrink: 1 },
 });

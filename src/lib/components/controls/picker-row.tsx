@@ -22,7 +22,12 @@ export function PickerRow<Value extends string>(props: PickerRowProps<Value>): R
 
   return (
     <>
-      <LinkRow icon={icon} label={label} value={getValueLabel(selectedValue)} onPress={() => setIsOpen(true)} />
+      <LinkRow
+        icon={icon}
+        label={label}
+        value={getValueLabel(selectedValue)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={label}>

@@ -15,7 +15,12 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, placeholder, text, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  placeholder,
+  text,
+  onChangeText,
+}: SearchFieldProps): ReactNode {
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -27,7 +32,13 @@ export function SearchField({ label, placeholder, text, onChangeText }: SearchFi
   }
 
   return (
-    <View style={[styles.pill, isFocused && styles.focusedPill, { backgroundColor: palette.surface, borderColor }]}>
+    <View
+      style={[
+        styles.pill,
+        isFocused && styles.focusedPill,
+        { backgroundColor: palette.surface, borderColor },
+      ]}
+    >
       <View style={styles.icon}>
         <Icon name="search" />
       </View>
@@ -46,13 +57,21 @@ export function SearchField({ label, placeholder, text, onChangeText }: SearchFi
         enterKeyHint="search"
         style={styles.input}
       />
-      {text !== "" && <IconButton icon="clear" label="Clear search" color="secondaryText" onPress={clearText} />}
+      {text !== "" && (
+        <IconButton icon="clear" label="Clear search" color="secondaryText" onPress={clearText} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: "row", alignItems: "center", borderRadius: RADII.pill, borderWidth: 1, padding: 1 },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    padding: 1,
+  },
   focusedPill: { borderWidth: 2, padding: 0 },
   // The input lies under the icon, so a tap on the icon focuses it.
   icon: { position: "absolute", left: 14, pointerEvents: "none" },

@@ -14,7 +14,13 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   }));
   return (
     <View style={[styles.track, { backgroundColor: isOn ? palette.accent : palette.divider }]}>
-      <Animated.View style={[styles.thumb, thumbPosition, { backgroundColor: isOn ? palette.onAccent : palette.secondaryText }]} />
+      <Animated.View
+        style={[
+          styles.thumb,
+          thumbPosition,
+          { backgroundColor: isOn ? palette.onAccent : palette.secondaryText },
+        ]}
+      />
     </View>
   );
 }

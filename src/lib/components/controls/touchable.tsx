@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { MIN_TOUCH_TARGET } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
 

@@ -6,7 +6,11 @@ import { attemptAction, showSnackbar } from "@/src/lib/stores/snackbar-store";
 const FAILURE_TEXT = "Couldn’t update your favorites.";
 
 /** Removes `favorite` and offers Undo, which also restores its practice schedule. */
-export function removeFavorite(userDataRepo: UserDataRepo, favorite: Favorite, entry: Entry): Promise<boolean> {
+export function removeFavorite(
+  userDataRepo: UserDataRepo,
+  favorite: Favorite,
+  entry: Entry,
+): Promise<boolean> {
   return attemptAction(FAILURE_TEXT, async () => {
     await userDataRepo.deleteFavorite(favorite.entryRef);
     showSnackbar(`Removed “${entry.eo}”`, () => {
@@ -20,6 +24,9 @@ export function toggleFavorite(userDataRepo: UserDataRepo, entry: Entry): Promis
   return attemptAction(FAILURE_TEXT, async () => {
     const favorite = await userDataRepo.getFavorite(entryRef);
     if (favorite) await removeFavorite(userDataRepo, favorite, entry);
-    else await userDataRepo.saveFavorites([{ entryRef, addedAt: new Date().toISOString(), schedule: null }]);
+    else
+      await userDataRepo.saveFavorites([
+        { entryRef, addedAt: new Date().toISOString(), schedule: null },
+      ]);
   });
 }

@@ -20,7 +20,12 @@ export function FavoriteButton({ entry }: { entry: Entry }): ReactNode {
   });
 
   return favorite ? (
-    <IconButton icon="favorite" color="favorite" label="Remove from favorites" onPress={handlePress} />
+    <IconButton
+      icon="favorite"
+      color="favorite"
+      label="Remove from favorites"
+      onPress={handlePress}
+    />
   ) : (
     <IconButton icon="favoriteOutline" label="Add to favorites" onPress={handlePress} />
   );

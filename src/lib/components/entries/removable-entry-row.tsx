@@ -20,13 +20,19 @@ interface RemovableEntryRowProps extends EntryRowProps {
 function RemoveAction(): ReactNode {
   return (
     <View aria-hidden style={[styles.action, { backgroundColor: usePalette().error }]}>
-      <AppText variant="secondaryStrong" color="onError">Remove</AppText>
+      <AppText variant="secondaryStrong" color="onError">
+        Remove
+      </AppText>
     </View>
   );
 }
 
 /** A row that a swipe to the left removes. Give it a `key`, or a recycled row stays swiped. */
-export function RemovableEntryRow({ onRemove, onOpen, ...rowProps }: RemovableEntryRowProps): ReactNode {
+export function RemovableEntryRow({
+  onRemove,
+  onOpen,
+  ...rowProps
+}: RemovableEntryRowProps): ReactNode {
   const palette = usePalette();
   const adapters = useAdapters();
   const swipeableRef = useRef<SwipeableMethods>(null);

@@ -17,7 +17,9 @@ export function FieldMessage({ text, severity = "error" }: FieldMessageProps): R
   return (
     <View style={styles.message}>
       <Icon name={severity} color={color} size={18} />
-      <AppText role="alert" variant="secondary" color={color} style={styles.text}>{text}</AppText>
+      <AppText role="alert" variant="secondary" color={color} style={styles.text}>
+        {text}
+      </AppText>
     </View>
   );
 }

@@ -25,5 +25,12 @@ export function LoadingView({ message = "Loading…" }: { message?: string }): R
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 12, minHeight: 160, padding: PAGE_MARGIN },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 12,
+    minHeight: 160,
+    padding: PAGE_MARGIN,
+  },
 });

@@ -5,7 +5,11 @@ import { StatusView } from "./status-view";
 
 export function NotFoundView({ title }: { title: string }): ReactNode {
   return (
-    <StatusView icon="notFound" title={title} message="It may have been deleted, or the link may be wrong.">
+    <StatusView
+      icon="notFound"
+      title={title}
+      message="It may have been deleted, or the link may be wrong."
+    >
       <Button label="Go to Search" onPress={() => router.dismissTo("/")} />
     </StatusView>
   );

@@ -13,11 +13,20 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders the loading, error or not-found state of `query`, or else its data. */
-export function QueryView<Data>({ query, notFoundTitle = "Not found", children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  notFoundTitle = "Not found",
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.isPending) return <LoadingView />;
   if (query.isError) {
     return (
-      <StatusView isError icon="error" title="This didn’t load" message="Vortero couldn’t read its data just now. Nothing was changed.">
+      <StatusView
+        isError
+        icon="error"
+        title="This didn’t load"
+        message="Vortero couldn’t read its data just now. Nothing was changed."
+      >
         <Button label="Retry" onPress={() => void query.refetch()} />
       </StatusView>
     );

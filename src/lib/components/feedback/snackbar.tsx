@@ -16,7 +16,10 @@ export function useSnackbarLifecycle(): void {
   useAnnouncement(message?.text);
   useEffect(() => {
     if (!message) return;
-    const timeoutId = setTimeout(hideSnackbar, message.onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS);
+    const timeoutId = setTimeout(
+      hideSnackbar,
+      message.onUndo ? DURATION_WITH_UNDO_MS : DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [message]);
 }
@@ -41,7 +44,9 @@ export function Snackbar({ style }: { style: StyleProp<ViewStyle> }): ReactNode 
       </AppText>
       {message.onUndo && (
         <Touchable aria-label="Undo" onPress={undoAction} style={styles.action}>
-          <AppText variant="secondaryStrong" color="onInverseSurface">Undo</AppText>
+          <AppText variant="secondaryStrong" color="onInverseSurface">
+            Undo
+          </AppText>
         </Touchable>
       )}
     </View>

@@ -17,16 +17,31 @@ interface StatusViewProps {
 }
 
 /** Fills the screen with an empty, error or not-found state. */
-export function StatusView({ icon, title, message, isError, children }: StatusViewProps): ReactNode {
+export function StatusView({
+  icon,
+  title,
+  message,
+  isError,
+  children,
+}: StatusViewProps): ReactNode {
   const palette = usePalette();
   useAnnouncement(isError ? `${title}. ${message}` : undefined);
   return (
     <PageScrollView contentContainerStyle={styles.content}>
-      <View style={[styles.iconCircle, { backgroundColor: isError ? palette.surface : palette.accentSurface }]}>
+      <View
+        style={[
+          styles.iconCircle,
+          { backgroundColor: isError ? palette.surface : palette.accentSurface },
+        ]}
+      >
         <Icon name={icon} color={isError ? "error" : "accent"} size={44} />
       </View>
-      <AppText role="heading" variant="subtitle" isCentered style={styles.text}>{title}</AppText>
-      <AppText color="secondaryText" isCentered style={styles.text}>{message}</AppText>
+      <AppText role="heading" variant="subtitle" isCentered style={styles.text}>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" isCentered style={styles.text}>
+        {message}
+      </AppText>
       {children !== undefined && <View style={styles.actions}>{children}</View>}
     </PageScrollView>
   );

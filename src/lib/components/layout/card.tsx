@@ -10,7 +10,9 @@ interface CardProps {
 }
 
 export function Card({ color = "surface", style, children }: CardProps): ReactNode {
-  return <View style={[styles.card, { backgroundColor: usePalette()[color] }, style]}>{children}</View>;
+  return (
+    <View style={[styles.card, { backgroundColor: usePalette()[color] }, style]}>{children}</View>
+  );
 }
 
 export function Divider(): ReactNode {

@@ -26,7 +26,10 @@ type Cell<Item> =
   | { type: "heading"; key: string; title: string }
   | { type: "row"; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
-function listCells<Item>({ title, items }: ListSection<Item>, getItemKey: (item: Item) => string): Cell<Item>[] {
+function listCells<Item>(
+  { title, items }: ListSection<Item>,
+  getItemKey: (item: Item) => string,
+): Cell<Item>[] {
   const rows = items.map((item, index): Cell<Item> => ({
     type: "row",
     key: getItemKey(item),
@@ -43,7 +46,10 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
   const { sections, getItemKey, renderItem, header, footer, scrollResetKey } = props;
   const backgroundColor = usePalette().surface;
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
-  const cells = useMemo(() => sections.flatMap((section) => listCells(section, getItemKey)), [sections, getItemKey]);
+  const cells = useMemo(
+    () => sections.flatMap((section) => listCells(section, getItemKey)),
+    [sections, getItemKey],
+  );
   const hasHeader = Boolean(header);
 
   useEffect(() => {
@@ -55,7 +61,13 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
       cell.type === "heading" ? (
         <SectionHeading title={cell.title} isFirst={index === 0 && !hasHeader} />
       ) : (
-        <View style={[{ backgroundColor }, cell.isFirst && styles.firstRow, cell.isLast && styles.lastRow]}>
+        <View
+          style={[
+            { backgroundColor },
+            cell.isFirst && styles.firstRow,
+            cell.isLast && styles.lastRow,
+          ]}
+        >
           {renderItem(cell.item)}
           {!cell.isLast && <Divider />}
         </View>
@@ -80,6 +92,14 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  firstRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, overflow: "hidden" },
-  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card, overflow: "hidden" },
+  firstRow: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    overflow: "hidden",
+  },
+  lastRow: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+    overflow: "hidden",
+  },
 });

@@ -26,7 +26,13 @@ function FocusedScreenSnackbar(): ReactNode {
 }
 
 /** The frame of every screen: safe area insets, a centered column and the snackbar. */
-export function Screen({ topBar, footer, hasTabBar, avoidsKeyboard = false, children }: ScreenProps): ReactNode {
+export function Screen({
+  topBar,
+  footer,
+  hasTabBar,
+  avoidsKeyboard = false,
+  children,
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
@@ -35,7 +41,14 @@ export function Screen({ topBar, footer, hasTabBar, avoidsKeyboard = false, chil
       behavior="padding"
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, { backgroundColor: usePalette().page, paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[
+        styles.fill,
+        {
+          backgroundColor: usePalette().page,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <View style={[styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {topBar}

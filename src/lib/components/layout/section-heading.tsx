@@ -10,7 +10,12 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, isFirst }: SectionHeadingProps): ReactNode {
   return (
-    <AppText role="heading" variant="heading" color="accent" style={[styles.heading, isFirst && styles.first]}>
+    <AppText
+      role="heading"
+      variant="heading"
+      color="accent"
+      style={[styles.heading, isFirst && styles.first]}
+    >
       {title}
     </AppText>
   );

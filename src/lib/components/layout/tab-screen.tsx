@@ -22,7 +22,9 @@ export function TabScreen({ title, actions, ...screenProps }: TabScreenProps): R
   const topBar = (
     <TopBar actions={allActions}>
       {typeof title === "string" ? (
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1}>{title}</AppText>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1}>
+          {title}
+        </AppText>
       ) : (
         title
       )}

@@ -20,9 +20,20 @@ export function TopBar({ leading, actions, children }: TopBarProps): ReactNode {
   );
 }
 
-export function TopBarTitle({ title, isCentered }: { title: string; isCentered?: boolean }): ReactNode {
+export function TopBarTitle({
+  title,
+  isCentered,
+}: {
+  title: string;
+  isCentered?: boolean;
+}): ReactNode {
   return (
-    <AppText role="heading" variant="barTitle" isCentered={isCentered} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+    <AppText
+      role="heading"
+      variant="barTitle"
+      isCentered={isCentered}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
       {title}
     </AppText>
   );

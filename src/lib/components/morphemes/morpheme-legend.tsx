@@ -13,13 +13,22 @@ export function MorphemeLegend(): ReactNode {
   return (
     <View accessible role="group" aria-label={LEGEND_LABEL} style={styles.legend}>
       {LEGEND_KINDS.map((kind) => (
-        <MorphemeText key={kind} kind={kind} palette={palette} style={styles.label}>{kind}</MorphemeText>
+        <MorphemeText key={kind} kind={kind} palette={palette} style={styles.label}>
+          {kind}
+        </MorphemeText>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 8, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12 },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 16,
+    rowGap: 8,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 12,
+  },
   label: { ...TEXT_STYLES.heading, paddingBottom: 4 },
 });

@@ -17,12 +17,22 @@ const UNDERLINE_HEIGHT = 4;
 // Android ignores textDecorationStyle and textDecorationColor, so underlines are drawn.
 function Underline({ kind, color }: { kind: MorphemeKind; color: string }): ReactNode {
   if (kind === "other") return null;
-  if (kind === "root") return <View style={[styles.underline, styles.solid, { borderColor: color }]} />;
-  if (kind === "ending") return <View style={[styles.underline, styles.double, { borderColor: color }]} />;
+  if (kind === "root")
+    return <View style={[styles.underline, styles.solid, { borderColor: color }]} />;
+  if (kind === "ending")
+    return <View style={[styles.underline, styles.double, { borderColor: color }]} />;
   return (
     <View style={styles.underline}>
       <Svg width="100%" height={UNDERLINE_HEIGHT}>
-        <Line x1={0} y1={2} x2="100%" y2={2} stroke={color} strokeWidth={2} strokeDasharray={kind === "prefix" ? "6 3" : "2 2"} />
+        <Line
+          x1={0}
+          y1={2}
+          x2="100%"
+          y2={2}
+          stroke={color}
+          strokeWidth={2}
+          strokeDasharray={kind === "prefix" ? "6 3" : "2 2"}
+        />
       </Svg>
     </View>
   );

@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from "@/src/lib/theme/layout";
 import { FONTS, SERIF_LINE_HEIGHT_RATIO, WORD_SIZES } from "@/src/lib/theme/typography";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { MorphemeText } from "./morpheme-text";
+import { estimateWordWidth, MORPHEME_GAP } from "./word-width";
 
 interface MorphemeWordProps {
   morphemes: readonly MorphemePart[];
@@ -34,7 +35,11 @@ export function MorphemeWord(props: MorphemeWordProps): ReactNode {
   const hasColors = useSettings((settings) => settings.morphemeColors);
   const text = joinMorphemes(morphemes);
   const words = groupByWord(hasColors ? morphemes : [{ text, kind: "other" }]);
-  const textStyle = { fontFamily: FONTS.serifBold, fontSize, lineHeight: Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO) };
+  const textStyle = {
+    fontFamily: FONTS.serifBold,
+    fontSize,
+    lineHeight: Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO),
+  };
   const lineStyle = [styles.line, props.isCentered && styles.centered];
   const accessibilityProps = role === "none" ? {} : { accessible: true, role, "aria-label": text };
 
@@ -43,7 +48,13 @@ export function MorphemeWord(props: MorphemeWordProps): ReactNode {
       {words.map((word, wordIndex) => (
         <View key={wordIndex} style={lineStyle}>
           {word.map((morpheme, index) => (
-            <MorphemeText key={index} kind={morpheme.kind} palette={palette} maxFontSizeMultiplier={props.maxFontSizeMultiplier} style={textStyle}>
+            <MorphemeText
+              key={index}
+              kind={morpheme.kind}
+              palette={palette}
+              maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+              style={textStyle}
+            >
               {morpheme.text}
             </MorphemeText>
           ))}
@@ -53,20 +64,24 @@ export function MorphemeWord(props: MorphemeWordProps): ReactNode {
   );
 }
 
-/** The mean width of a Literata letter and its share of the gaps, relative to the font size. */
-const LETTER_WIDTH_RATIO = 0.57;
 const MIN_HEADLINE_FONT_SIZE = 22;
 
 /** A large `MorphemeWord` that shrinks to fit one line, and wraps once it reaches a minimum size. */
-export function HeadlineWord({ fontSize = WORD_SIZES.detail, ...props }: MorphemeWordProps): ReactNode {
+export function HeadlineWord({
+  fontSize = WORD_SIZES.detail,
+  ...props
+}: MorphemeWordProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 4 * PAGE_MARGIN;
-  const letterCount = joinMorphemes(props.morphemes).length;
-  const fittingSize = Math.floor(availableWidth / (letterCount * LETTER_WIDTH_RATIO * fontScale));
-  return <MorphemeWord {...props} fontSize={clamp(fittingSize, MIN_HEADLINE_FONT_SIZE, fontSize)} />;
+  const fittingSize = Math.floor(
+    (fontSize * availableWidth) / estimateWordWidth(props.morphemes, fontSize * fontScale),
+  );
+  return (
+    <MorphemeWord {...props} fontSize={clamp(fittingSize, MIN_HEADLINE_FONT_SIZE, fontSize)} />
+  );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", columnGap: 2, maxWidth: "100%" },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: MORPHEME_GAP, maxWidth: "100%" },
   centered: { justifyContent: "center" },
 });

@@ -34,5 +34,11 @@ export function ConfirmActionDialog(props: ConfirmActionDialogProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 8, marginTop: 8 },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+    marginTop: 8,
+  },
 });

@@ -14,11 +14,24 @@ export function ModalDialog({ title, onClose, children }: OverlayProps): ReactNo
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
-      <Animated.View entering={ENTERING_ANIMATION} style={[styles.scrim, { backgroundColor: palette.scrim, paddingTop: top, paddingBottom: bottom }]}>
-        <Pressable role="button" aria-label="Close" onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        entering={ENTERING_ANIMATION}
+        style={[
+          styles.scrim,
+          { backgroundColor: palette.scrim, paddingTop: top, paddingBottom: bottom },
+        ]}
+      >
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.dialog, { backgroundColor: palette.surface }]}>
           <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <AppText role="heading" variant="subtitle">{title}</AppText>
+            <AppText role="heading" variant="subtitle">
+              {title}
+            </AppText>
             {children}
           </ScrollView>
         </View>
@@ -29,6 +42,12 @@ export function ModalDialog({ title, onClose, children }: OverlayProps): ReactNo
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 24 },
-  dialog: { flexShrink: 1, width: "100%", maxWidth: 400, marginVertical: PAGE_MARGIN, borderRadius: RADII.sheet },
+  dialog: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 400,
+    marginVertical: PAGE_MARGIN,
+    borderRadius: RADII.sheet,
+  },
   content: { gap: 12, padding: 20 },
 });

@@ -50,7 +50,13 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
 
   return (
     <Portal name={portalName}>
-      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
         <Snackbar style={{ top: insets.top + 8 }} />
       </View>

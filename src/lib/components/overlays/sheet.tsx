@@ -44,7 +44,13 @@ interface SheetProps extends OverlayProps {
 }
 
 /** A scrolling bottom sheet, as tall as its content. */
-export function Sheet({ title, showsTitle = true, isFullHeight, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  showsTitle = true,
+  isFullHeight,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
   return (
@@ -66,7 +72,11 @@ export function Sheet({ title, showsTitle = true, isFullHeight, onClose, childre
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
-            {showsTitle && <AppText role="heading" variant="barTitle" style={styles.title}>{title}</AppText>}
+            {showsTitle && (
+              <AppText role="heading" variant="barTitle" style={styles.title}>
+                {title}
+              </AppText>
+            )}
             {children}
           </View>
         </BottomSheetScrollView>
@@ -76,7 +86,17 @@ export function Sheet({ title, showsTitle = true, isFullHeight, onClose, childre
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, pointerEvents: "none" },
-  handle: { alignSelf: "center", width: 36, height: 4, marginVertical: 8, borderRadius: RADII.pill },
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    pointerEvents: "none",
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: 8,
+    borderRadius: RADII.pill,
+  },
   title: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
 });

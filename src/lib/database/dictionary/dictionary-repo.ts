@@ -7,7 +7,7 @@ import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";
 import type { SqlValue } from "@/src/lib/platform/adapters";
 import { GLOSS_SEPARATOR } from "./dictionary-schema";
-import { getRoots, listRetiredRootIds, loadRootTable } from "./root-queries";
+import { findRoots, listRetiredRootIds, loadRootTable } from "./root-queries";
 
 export interface DictionaryRepo {
   searchIndex: SearchIndex;
@@ -17,8 +17,8 @@ export interface DictionaryRepo {
   listRootFamily(rootId: number): Promise<DictEntry[]>;
   /** `dayNumber` counts days from any fixed date. */
   getWordOfTheDay(dayNumber: number): Promise<DictEntry | null>;
-  /** Maps each id that exists to its root. A retired root maps to its replacement. */
-  getRootsById(ids: readonly number[]): Promise<Map<number, Root>>;
+  /** Keeps the order of `ids` and skips unknown ones. A retired root gives its replacement. */
+  getRoots(ids: readonly (number | null)[]): Promise<Root[]>;
   /** Maps each text that exists to its root. A retired root maps to its replacement. */
   getRootsByText(texts: readonly string[]): Promise<Map<string, Root>>;
   /** Lists the ids of the roots that were merged into `rootId`. */
@@ -87,8 +87,8 @@ export function createDictionaryRepo(reader: SqlReader): DictionaryRepo {
     getEntries,
     listRootFamily: (rootId) => selectEntries(ENTRIES_BY_ROOT, rootId),
     getWordOfTheDay: async (dayNumber) => (await selectEntries(ENTRY_BY_DAY, dayNumber))[0] ?? null,
-    getRootsById: (ids) => getRoots(reader, "id", ids),
-    getRootsByText: (texts) => getRoots(reader, "text", texts),
+    getRoots: async (ids) => [...(await findRoots(reader, "id", ids)).values()],
+    getRootsByText: (texts) => findRoots(reader, "text", texts),
     listRetiredRootIds: (rootId) => listRetiredRootIds(reader, rootId),
     loadRootTable: (texts) => loadRootTable(reader, texts),
   };

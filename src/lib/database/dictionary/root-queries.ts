@@ -3,10 +3,10 @@ import { selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connectio
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";
 import { listRootTableKeys } from "@/src/lib/esperanto/tokenizer";
 
-export async function getRoots<Column extends "id" | "text">(
+export async function findRoots<Column extends "id" | "text">(
   executor: SqlExecutor,
   column: Column,
-  values: readonly Root[Column][],
+  values: readonly (Root[Column] | null)[],
 ): Promise<Map<Root[Column], Root>> {
   const tuples = await selectTuples<[Root[Column], number, string, string, number]>(
     executor,
