@@ -1,0 +1,1 @@
+export { SearchScreen as default } from "@/src/lib/features/search/search-screen";

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from "@/src/lib/features/links/redirect-system-path";

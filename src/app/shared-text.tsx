@@ -1,0 +1,1 @@
+export { SharedTextScreen as default } from "@/src/lib/features/links/shared-text-screen";

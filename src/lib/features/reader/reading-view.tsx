@@ -1,0 +1,91 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SecondaryText } from "@/src/lib/components/app-text";
+import { useOpenEntry } from "@/src/lib/components/hooks/use-open-entry";
+import { useScreenNavigation } from "@/src/lib/components/hooks/use-screen-navigation";
+import { PAGE_SCROLL_PROPS } from "@/src/lib/components/layout/screen";
+import { Sheet } from "@/src/lib/components/overlays/sheet";
+import { RADII } from "@/src/lib/theme/layout";
+import { usePalette } from "@/src/lib/theme/use-palette";
+import { ReaderBlock, type WordSelection } from "./reader-block";
+import { splitIntoBlocks } from "./text-blocks";
+import { WordLookupView } from "./word-lookup-view";
+
+export function ReadingView({ text }: { text: string }): ReactNode {
+  const backgroundColor = usePalette().surface;
+  const { openScreen } = useScreenNavigation();
+  const blocks = useMemo(() => splitIntoBlocks(text), [text]);
+  // The selection outlasts the sheet, so the highlight marks where the reader left off.
+  const [selection, setSelection] = useState<WordSelection | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openEntry = useOpenEntry(selection?.token.text);
+
+  const selectWord = useCallback((newSelection: WordSelection) => {
+    setSelection(newSelection);
+    setIsSheetOpen(true);
+  }, []);
+
+  return (
+    <>
+      <FlashList
+        {...PAGE_SCROLL_PROPS}
+        data={blocks}
+        keyExtractor={({ start }) => String(start)}
+        renderItem={({ item: block }) => (
+          <View style={{ backgroundColor }}>
+            <ReaderBlock
+              block={block}
+              selectedTokenIndex={
+                selection?.blockStart === block.start ? selection.tokenIndex : null
+              }
+              onSelect={selectWord}
+            />
+          </View>
+        )}
+        ListHeaderComponent={<View style={[styles.cardTop, { backgroundColor }]} />}
+        ListFooterComponent={
+          <>
+            <View style={[styles.cardBottom, { backgroundColor }]} />
+            <SecondaryText style={styles.hint}>
+              Tap any word to look it up. Underlined words aren’t in the dictionary.
+            </SecondaryText>
+          </>
+        }
+      />
+      {selection && isSheetOpen && (
+        <Sheet
+          title={selection.token.text}
+          showsTitle={false}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <WordLookupView
+            token={selection.token}
+            onOpenEntry={(entryRef) => {
+              setIsSheetOpen(false);
+              openEntry(entryRef);
+            }}
+            onAddEntry={(headword) => {
+              setIsSheetOpen(false);
+              openScreen({ pathname: "/editor", params: { headword } });
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardTop: {
+    height: RADII.card,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  cardBottom: {
+    height: RADII.card,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  hint: { paddingTop: 12, paddingHorizontal: 4 },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import type { Adapters } from "@/src/lib/platform/adapters";
+import { AdaptersContext } from "@/src/lib/platform/adapters-context";
+
+interface PlatformProvidersProps {
+  adapters: Adapters;
+  children: ReactNode;
+}
+
+/** Wraps the router, so that the recovery screen has these providers too. */
+export function PlatformProviders({ adapters, children }: PlatformProvidersProps): ReactNode {
+  return (
+    <AdaptersContext value={adapters}>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </AdaptersContext>
+  );
+}
