@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { SecondaryText } from "@/src/lib/components/app-text";
-import type { Morpheme } from "@/src/lib/esperanto/morpheme";
-import { explainMorphemes } from "@/src/lib/search/morpheme-meanings";
+import { getStemParts, type Morpheme } from "@/src/lib/esperanto/morpheme";
+import { explainMorphemes, summarizeMeanings } from "@/src/lib/search/morpheme-meanings";
 import { useDatabaseQuery } from "@/src/lib/stores/repositories-context";
 
 interface MeaningSummaryProps {
@@ -9,13 +9,13 @@ interface MeaningSummaryProps {
   isCentered?: boolean;
 }
 
-/** A line such as "sell + place + noun". It keeps its height while it loads. */
+/** A line such as "sell + place", for a word of several parts. It keeps its height while it loads. */
 export function MeaningSummary({ morphemes, isCentered }: MeaningSummaryProps): ReactNode {
-  const { data: parts } = useDatabaseQuery({
+  const { data: parts = [] } = useDatabaseQuery({
     key: ["meaningSummary", morphemes],
     dependsOn: [],
     load: ({ dictionaryRepo }) => explainMorphemes(dictionaryRepo, morphemes),
   });
-  const summary = parts && parts.length > 1 ? parts.map(({ meaning }) => meaning).join(" + ") : " ";
-  return <SecondaryText isCentered={isCentered}>{summary}</SecondaryText>;
+  if (getStemParts(morphemes).length < 2) return null;
+  return <SecondaryText isCentered={isCentered}>{summarizeMeanings(parts) || " "}</SecondaryText>;
 }

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactN
 import { StyleSheet, View } from "react-native";
 import { RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
-import { Divider } from "./card";
 import { PAGE_SCROLL_PROPS } from "./screen";
 import { SectionHeading } from "./section-heading";
 
@@ -44,7 +43,7 @@ function listCells<Item>(
 /** A virtualized list whose sections look like `RowGroup` cards. */
 export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
   const { sections, getItemKey, renderItem, header, footer, scrollResetKey } = props;
-  const backgroundColor = usePalette().surface;
+  const { surface, divider } = usePalette();
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   const cells = useMemo(
     () => sections.flatMap((section) => listCells(section, getItemKey)),
@@ -63,16 +62,16 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
       ) : (
         <View
           style={[
-            { backgroundColor },
+            styles.row,
+            { backgroundColor: surface, borderColor: cell.isLast ? surface : divider },
             cell.isFirst && styles.firstRow,
             cell.isLast && styles.lastRow,
           ]}
         >
           {renderItem(cell.item)}
-          {!cell.isLast && <Divider />}
         </View>
       ),
-    [renderItem, backgroundColor, hasHeader],
+    [renderItem, surface, divider, hasHeader],
   );
 
   return (
@@ -92,6 +91,8 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The last row has the border too, because FlashList ignores a height change of one point.
+  row: { borderBottomWidth: 1 },
   firstRow: {
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,

@@ -55,7 +55,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+        style={styles.layer}
       >
         {children}
         <Snackbar style={{ top: insets.top + 8 }} />
@@ -63,3 +63,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+});

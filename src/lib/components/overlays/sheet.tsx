@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/src/lib/components/app-text";
+import { IconButton } from "@/src/lib/components/controls/icon-button";
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, PAGE_MARGIN, RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { Overlay, type OverlayProps } from "./overlay";
@@ -37,21 +38,19 @@ function SheetHandle(): ReactNode {
 }
 
 interface SheetProps extends OverlayProps {
-  /** False when the content has its own heading. */
-  showsTitle?: boolean;
-  /** For a sheet that starts with a text field, which then stays above the keyboard. */
-  isFullHeight?: boolean;
+  /**
+   * - `picker`: as tall as its content, above a scrim.
+   * - `search`: full height, so that a text field at its top stays above the keyboard.
+   * - `inspector`: no scrim and no title; the screen behind it still takes touches.
+   */
+  variant?: "picker" | "search" | "inspector";
 }
 
-/** A scrolling bottom sheet, as tall as its content. */
-export function Sheet({
-  title,
-  showsTitle = true,
-  isFullHeight,
-  onClose,
-  children,
-}: SheetProps): ReactNode {
+/** A bottom sheet whose content scrolls. */
+export function Sheet({ title, variant = "picker", onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFullHeight = variant === "search";
+  const isInspector = variant === "inspector";
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
   return (
     <Overlay title={title} onClose={onClose}>
@@ -65,19 +64,24 @@ export function Sheet({
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={insets.top + MIN_TOUCH_TARGET}
         onClose={onClose}
-        backdropComponent={SheetBackdrop}
+        backdropComponent={isInspector ? undefined : SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         style={{ marginHorizontal: sideMargin }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
-            {showsTitle && (
+            {!isInspector && (
               <AppText role="heading" variant="barTitle" style={styles.title}>
                 {title}
               </AppText>
             )}
             {children}
+            {isInspector && (
+              <View style={styles.closeButton}>
+                <IconButton icon="remove" label="Close" color="secondaryText" onPress={onClose} />
+              </View>
+            )}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    boxShadow: "0 -4px 24px #00000030",
     pointerEvents: "none",
   },
   handle: {
@@ -98,5 +103,6 @@ const styles = StyleSheet.create({
     marginVertical: 8,
     borderRadius: RADII.pill,
   },
+  closeButton: { position: "absolute", top: 0, right: 4 },
   title: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 8 },
 });

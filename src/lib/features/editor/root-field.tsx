@@ -32,7 +32,7 @@ export function RootField({ control }: EditorFieldProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Root family" isFullHeight onClose={() => setIsOpen(false)}>
+        <Sheet title="Root family" variant="search" onClose={() => setIsOpen(false)}>
           <RootPicker
             headword={headword}
             selectedRootId={root?.id ?? rootId}

@@ -47,7 +47,7 @@ export function ReadingView({ text }: { text: string }): ReactNode {
         ListFooterComponent={
           <>
             <View style={[styles.cardBottom, { backgroundColor }]} />
-            <SecondaryText style={styles.hint}>
+            <SecondaryText style={[styles.hint, selection && styles.hintAboveSheet]}>
               Tap any word to look it up. Underlined words aren’t in the dictionary.
             </SecondaryText>
           </>
@@ -56,7 +56,7 @@ export function ReadingView({ text }: { text: string }): ReactNode {
       {selection && isSheetOpen && (
         <Sheet
           title={selection.token.text}
-          showsTitle={false}
+          variant="inspector"
           onClose={() => setIsSheetOpen(false)}
         >
           <WordLookupView
@@ -87,5 +87,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
+  // Lets the end of the text scroll clear of the sheet.
+  hintAboveSheet: { paddingBottom: 280 },
   hint: { paddingTop: 12, paddingHorizontal: 4 },
 });

@@ -160,7 +160,8 @@ export function WordLookupView(props: WordLookupViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingHorizontal: PAGE_MARGIN },
-  titleLine: { flexDirection: "row", alignItems: "center", marginRight: -8, marginBottom: 2 },
+  // The right margin leaves room for the sheet's close button.
+  titleLine: { flexDirection: "row", alignItems: "center", marginRight: 36, marginBottom: 2 },
   word: { flex: 1 },
   button: { marginTop: 8 },
   heading: { paddingHorizontal: PAGE_MARGIN - 4 },
