@@ -1,4 +1,4 @@
-import { getTextField, tapButton } from "@/e2e/support/actions";
+import { getTextField, searchRootPicker, tapButton } from "@/e2e/support/actions";
 import { failStorageWrites } from "@/e2e/support/faults";
 
 function createTapScene(name, url, buttonName, expectedText) {
@@ -20,10 +20,7 @@ export const FORM_SCENES = [
     name: "editor-root-search",
     expectedText: "memor-",
     url: "/editor",
-    async interact(page) {
-      await tapButton(page, /^Root family/);
-      await page.getByRole("searchbox", { name: "Search roots" }).fill("mem");
-    },
+    interact: (page) => searchRootPicker(page, "mem"),
   },
   {
     name: "editor-discard-dialog",

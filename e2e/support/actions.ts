@@ -80,6 +80,13 @@ export async function addFavorites(page, headwords) {
   }
 }
 
+export async function searchRootPicker(page, text) {
+  await tapButton(page, "Root family, None");
+  const field = page.getByRole("searchbox", { name: "Search roots" });
+  await field.tap();
+  await field.fill(text);
+}
+
 /** Starts on any tab and ends on the Custom tab. */
 export async function addCustomEntry(page, { headword, gloss, root, note }) {
   await openTab(page, "Custom");
@@ -88,8 +95,7 @@ export async function addCustomEntry(page, { headword, gloss, root, note }) {
   await getTextField(page, "Meaning 1").fill(gloss);
   if (note) await getTextField(page, "Note").fill(note);
   if (root) {
-    await tapButton(page, "Root family, None");
-    await page.getByRole("searchbox", { name: "Search roots" }).fill(root);
+    await searchRootPicker(page, root);
     await tapRadio(page, new RegExp(`^${root}-, `));
   }
   await tapButton(page, "Save");

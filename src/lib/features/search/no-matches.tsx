@@ -13,13 +13,19 @@ import { RowGroup } from "@/src/lib/components/layout/card";
 import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import { cleanText, hasSeveralWords } from "@/src/lib/esperanto/normalization";
+import type { SearchRequest } from "@/src/lib/search/search-query";
 import { showReaderText } from "@/src/lib/stores/reader-store";
 import type { CompletedSearch } from "./result-list";
 import { useSearchText } from "./use-search-text";
 import { AnalysisCard } from "./word-card";
 
+function isSentence({ mode, fieldText }: SearchRequest): boolean {
+  return mode !== "en_eo" && hasSeveralWords(fieldText);
+}
+
 function getAdvice({ request, response }: CompletedSearch): string {
   if (response.analysis) return "It isn’t in the dictionary, but its parts are.";
+  if (isSentence(request)) return "For a sentence, the Reader explains each word.";
   if (request.mode !== "merged")
     return "Check the spelling, or switch to Merged to search both languages.";
   return "Check the spelling, or try a shorter word.";
@@ -72,7 +78,7 @@ export function NoMatches(search: CompletedSearch): ReactNode {
         </>
       )}
       <View style={styles.actions}>
-        {mode !== "en_eo" && hasSeveralWords(fieldText) && (
+        {isSentence(search.request) && (
           <Button icon="reader" label="Read word by word" onPress={openReader} />
         )}
         <AddCustomEntryButton

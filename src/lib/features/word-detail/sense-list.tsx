@@ -35,7 +35,7 @@ export function SenseList({ senses }: { senses: readonly string[] }): ReactNode 
 
 const styles = StyleSheet.create({
   list: { gap: 4 },
-  row: { flexDirection: "row", alignItems: "baseline", gap: 6 },
+  row: { flexDirection: "row", alignItems: "baseline", gap: 8 },
   number: { minWidth: 18, fontVariant: ["tabular-nums"] },
   sense: { flex: 1 },
 });
