@@ -7,6 +7,7 @@ import {
 } from "@/src/lib/database/entry";
 import { createSearchIndex, type SearchIndex } from "@/src/lib/database/search-index/search-index";
 import type { SqlConnection, SqlTransaction } from "@/src/lib/database/sql-connection";
+import type { ReportProgress } from "./batches";
 import {
   deleteCustomEntries,
   findCustomEntries,
@@ -29,8 +30,9 @@ import {
   writeHistoryItems,
   type HistoryItem,
 } from "./history-queries";
+import { countItems, readUserData, writeUserData, type UserData } from "./user-data-queries";
 
-export type UserCollection = "customEntries" | "favorites" | "history";
+export type UserCollection = keyof UserData;
 type ChangeListener = (changedCollections: readonly UserCollection[]) => void;
 
 /** Lists are newest first. Each write is one transaction. */
@@ -65,17 +67,32 @@ export interface UserDataRepo {
   saveHistoryItems(items: readonly HistoryItem[]): Promise<void>;
   deleteHistoryItem(id: string): Promise<void>;
   clearHistory(): Promise<void>;
+
+  countItems(): Promise<Record<UserCollection, number>>;
+  readUserData(): Promise<UserData>;
+  /**
+   * Passes the stored data to `planMerge`, and creates or replaces the items of the plan's
+   * `changes` in the same transaction. Resolves to the plan.
+   */
+  mergeUserData<Plan extends { changes: UserData }>(
+    planMerge: (storedData: UserData) => Plan,
+    reportProgress?: ReportProgress,
+  ): Promise<Plan>;
 }
 
 export function createUserDataRepo(connection: SqlConnection): UserDataRepo {
   const listeners = new Set<ChangeListener>();
+
+  function notifyListeners(collections: readonly UserCollection[]): void {
+    for (const listener of listeners) listener(collections);
+  }
 
   async function runWrite(
     collections: readonly UserCollection[],
     task: (transaction: SqlTransaction) => Promise<unknown>,
   ): Promise<void> {
     await connection.runTransaction(task);
-    for (const listener of listeners) listener(collections);
+    notifyListeners(collections);
   }
 
   async function findEntries(
@@ -131,5 +148,17 @@ export function createUserDataRepo(connection: SqlConnection): UserDataRepo {
       runWrite(["history"], (transaction) => deleteHistoryItems(transaction, "id", [id])),
     clearHistory: () =>
       runWrite(["history"], (transaction) => transaction.runStatement("DELETE FROM history_item")),
+
+    countItems: () => countItems(connection),
+    readUserData: () => readUserData(connection),
+    async mergeUserData(planMerge, reportProgress) {
+      const appliedPlan = await connection.runTransaction(async (transaction) => {
+        const plan = planMerge(await readUserData(transaction));
+        await writeUserData(transaction, plan.changes, reportProgress);
+        return plan;
+      });
+      notifyListeners(["customEntries", "favorites", "history"]);
+      return appliedPlan;
+    },
   };
 }

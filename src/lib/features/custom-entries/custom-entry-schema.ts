@@ -27,6 +27,15 @@ const glossSchema = z.object({
   text: z.string().overwrite(cleanText).max(MAX_GLOSS_LENGTH, getLengthMessage(MAX_GLOSS_LENGTH)),
 });
 
+/** Returns `note` in NFC, with LF line breaks and no control character other than LF and tab. */
+function cleanNote(note: string): string {
+  return note
+    .replace(/\r\n?/g, "\n")
+    .replace(/(?![\n\t])\p{Cc}/gu, " ")
+    .trim()
+    .normalize("NFC");
+}
+
 function listFilledGlosses(glosses: readonly { text: string }[]): string[] {
   return glosses.map(({ text }) => text).filter((text) => text !== "");
 }
@@ -44,7 +53,7 @@ export const customEntrySchema = z
       ),
     pos: z.enum(PARTS_OF_SPEECH),
     rootId: z.int().nullable(),
-    note: z.string().trim().max(MAX_NOTE_LENGTH, getLengthMessage(MAX_NOTE_LENGTH)),
+    note: z.string().overwrite(cleanNote).max(MAX_NOTE_LENGTH, getLengthMessage(MAX_NOTE_LENGTH)),
   })
   .transform(({ eo, glosses, pos, rootId, note }): CustomEntryInput => ({
     eo,

@@ -1,0 +1,56 @@
+import type { CustomEntryRecord } from "@/src/lib/database/entry";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { processInBatches, type ReportProgress } from "./batches";
+import { deleteCustomEntries, listCustomEntries, writeCustomEntries } from "./custom-entry-queries";
+import { listFavorites, writeFavorites, type Favorite } from "./favorite-queries";
+import { listHistory, writeHistoryItems, type HistoryItem } from "./history-queries";
+
+export interface UserData {
+  customEntries: CustomEntryRecord[];
+  favorites: Favorite[];
+  history: HistoryItem[];
+}
+
+async function countRows(executor: SqlExecutor, table: string): Promise<number> {
+  const sql = `SELECT count(*) AS rowCount FROM ${table}`;
+  const [row] = await executor.runStatement<{ rowCount: number }>(sql);
+  return row?.rowCount ?? 0;
+}
+
+export async function countItems(executor: SqlExecutor): Promise<Record<keyof UserData, number>> {
+  return {
+    customEntries: await countRows(executor, "custom_entry"),
+    favorites: await countRows(executor, "favorite"),
+    history: await countRows(executor, "history_item"),
+  };
+}
+
+/** The three reads enter the connection's queue together, so no write comes between them. */
+export async function readUserData(executor: SqlExecutor): Promise<UserData> {
+  const [customEntries, favorites, history] = await Promise.all([
+    listCustomEntries(executor),
+    listFavorites(executor),
+    listHistory(executor),
+  ]);
+  return { customEntries, favorites, history };
+}
+
+/** Creates or replaces every item of `changes`. */
+export async function writeUserData(
+  transaction: SqlExecutor,
+  changes: UserData,
+  reportProgress?: ReportProgress,
+): Promise<void> {
+  // An entry may take the former headword of an entry in a later batch.
+  await deleteCustomEntries(
+    transaction,
+    changes.customEntries.map(({ id }) => id),
+  );
+  await processInBatches(
+    changes.customEntries,
+    (records) => writeCustomEntries(transaction, records),
+    reportProgress,
+  );
+  await writeFavorites(transaction, changes.favorites);
+  await writeHistoryItems(transaction, changes.history);
+}

@@ -1,0 +1,44 @@
+import Papa from "papaparse";
+import { unescapeFormula } from "./csv-cells";
+
+export interface CsvRow {
+  /** Physical line numbers, from 1. They differ when a quoted cell holds line breaks. */
+  firstLine: number;
+  lastLine: number;
+  /** Trimmed, and without the apostrophe that guards a formula. */
+  cells: string[];
+  /** True when a quoted cell has no proper end, so the row may include later rows. */
+  hasQuoteError: boolean;
+}
+
+/** Papa Parse reads a quote as plain text if a space precedes it: `hundo, "dog, hound"`. */
+function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(
+    `(^|${delimiter}) *("[^"]*(?:""[^"]*)*")(?= *(?:${delimiter}|$))`,
+    "gm",
+  );
+  return text.replace(quotedCell, "$1$2");
+}
+
+/** Returns the first `maxRowCount` rows of `text` that are not empty. */
+export function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let firstLine = 1;
+  // Papa Parse expects one kind of line break, and an edited file may mix them.
+  Papa.parse<string[]>(removeSpacesBeforeQuotedCells(text.replace(/\r\n?/g, "\n"), delimiter), {
+    delimiter,
+    newline: "\n",
+    // Fast mode splits the whole text into lines before the first step.
+    fastMode: false,
+    step({ data, errors }, parser) {
+      const lastLine = firstLine + data.join("").split("\n").length - 1;
+      const cells = data.map((cell) => unescapeFormula(cell.trim()));
+      if (cells.some((cell) => cell !== "")) {
+        rows.push({ firstLine, lastLine, cells, hasQuoteError: errors.length > 0 });
+      }
+      firstLine = lastLine + 1;
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}
