@@ -62,7 +62,7 @@ export default function createConfig({ config }: { config: ExpoConfig }): ExpoCo
       package: applicationId,
       versionCode: BUILD_NUMBER,
       blockedPermissions: blockedPermissions.map((suffix) => `android.permission.${suffix}`),
-      // Predictive back bypasses BackHandler, which closes sheets and dialogs.
+      // On Android 13 to 15, predictive back bypasses BackHandler, which closes sheets and dialogs.
       predictiveBackGestureEnabled: false,
     },
     plugins: [...(config.plugins ?? []), ["expo-sharing", incomingShareOptions]],

@@ -21,7 +21,8 @@ async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
 
 async function pickFile(): Promise<PickedFile | null> {
   // No type filter: Android's document providers disagree on the MIME types of CSV and JSON.
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  // No cache copy: Android writes it on the UI thread, before a size limit can refuse the file.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
   return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
@@ -29,7 +30,8 @@ async function pickFile(): Promise<PickedFile | null> {
 
 function takeIncomingText(): string {
   const texts = getSharedPayloads()
-    .filter(({ shareType }) => shareType === "text")
+    // Android reports any text that resembles a host name ("bonan.tagon") as a URL.
+    .filter(({ shareType }) => shareType === "text" || shareType === "url")
     .map(({ value }) => value);
   clearSharedPayloads();
   return texts.join("\n\n");
