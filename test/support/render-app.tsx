@@ -1,17 +1,19 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 import { PlatformProviders } from "@/src/lib/features/shell/platform-providers";
 import { useReaderStore } from "@/src/lib/stores/reader-store";
 import { useSearchStore } from "@/src/lib/stores/search-store";
 import { useSettings } from "@/src/lib/stores/settings-store";
 import { useSnackbarStore } from "@/src/lib/stores/snackbar-store";
-import { createTestDevice } from "./test-device";
+import { createSeededDevice } from "./seeded-device";
 
 /** Longer than the search debounce and the double-tap timeout. */
 const SETTLE_TIME_MS = 400;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2026-03-04T15:00:00") });
+  AccessibilityInfo.announceForAccessibility.mockClear();
 });
 
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
@@ -20,9 +22,9 @@ export async function advanceTime(durationMs = SETTLE_TIME_MS) {
   for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-/** Launches the whole app. A second launch with the same `device` is a restart. */
-export async function launchApp({ device, url = "/" } = {}) {
-  const testDevice = device ?? (await createTestDevice());
+/** Launches the whole app on `device`, or else on the result of `createSeededDevice(seed)`. */
+export async function launchApp({ device, url = "/", ...seed } = {}) {
+  const testDevice = device ?? (await createSeededDevice(seed));
   for (const store of [useReaderStore, useSearchStore, useSettings, useSnackbarStore]) {
     store.setState(store.getInitialState(), true);
   }
@@ -41,9 +43,26 @@ export async function restartApp(device, url) {
   await launchApp({ device, url });
 }
 
+// userEvent.press starts Android's ripple, whose native commands the Jest preset does not mock.
 export async function pressControl(name, role = "button") {
-  await userEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+/** Delivers both taps before React renders, as a busy JavaScript thread does. */
+export async function doubleTapControl(name) {
+  const control = screen.getByRole("button", { name });
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime();
+}
+
+/** Opens the picker of the row that `rowLabel` names, and selects a value. */
+export async function selectPickerValue(rowLabel, valueLabel) {
+  await pressControl(rowLabel);
+  await pressControl(valueLabel, "radio");
 }
 
 /** Appends `text` key by key, to whatever the field shows after each key. */
@@ -64,10 +83,28 @@ const ENTRY_ROW_LABEL = /^([^,:]+), (noun|verb|adjective|adverb|preposition|pron
 
 export function listShownHeadwords() {
   return screen
-    .queryAllByRole("button", { name: ENTRY_ROW_LABEL })
+    .queryAllByLabelText(ENTRY_ROW_LABEL)
     .map((row) => ENTRY_ROW_LABEL.exec(row.props.accessibilityLabel)[1]);
 }
 
 export function pressEntryRow(headword) {
   return pressControl(new RegExp(`^${headword}, `));
+}
+
+/** Uses the accessibility action that stands for the swipe. */
+export async function removeEntryRow(headword) {
+  const row = screen.getByLabelText(new RegExp(`^${headword}, `));
+  const { name } = row.props.accessibilityActions.find(({ label }) => label === "Remove");
+  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: name } });
+  await advanceTime();
+}
+
+/** Lists the texts of the snackbar and of the field messages. */
+export function listAlerts() {
+  return screen.queryAllByRole("alert").map((alert) => alert.props.children);
+}
+
+/** Lists what the screen reader was asked to speak, oldest first. */
+export function listAnnouncements() {
+  return AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) => text);
 }
