@@ -23,7 +23,7 @@ export interface PackageLicense {
 /** Joins the hard-wrapped lines of each paragraph and drops ruled lines, to fit a narrow screen. */
 function unwrapParagraphs(text: string): string {
   return text
-    .replace(/^\s*[-=*]{3,}\s*$/gm, "")
+    .replace(/^ *[-=*]{3,} *$/gm, "")
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
     .filter((paragraph) => paragraph !== "")

@@ -25,6 +25,7 @@ const GLYPH_BY_PURPOSE = {
   edit: "pencil-outline",
   error: "alert-circle-outline",
   export: "tray-arrow-up",
+  externalLink: "open-in-new",
   favorite: "star",
   favoriteOutline: "star-outline",
   file: "file-document-outline",

@@ -1,0 +1,1 @@
+export { AttributionScreen as default } from "@/src/lib/features/attribution/attribution-screen";

@@ -1,0 +1,1 @@
+export { GuideScreen as default } from "@/src/lib/features/guide/guide-screen";

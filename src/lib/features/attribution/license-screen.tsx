@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import licenseList from "@/assets/generated/licenses.json";
+import { AppText, SecondaryText } from "@/src/lib/components/app-text";
+import { Card } from "@/src/lib/components/layout/card";
+import { PageScrollView } from "@/src/lib/components/layout/screen";
+import { StackScreen } from "@/src/lib/components/layout/stack-screen";
+import { NotFoundScreen } from "@/src/lib/features/shell/not-found-screen";
+
+export function LicenseScreen({ packageName }: { packageName: string }): ReactNode {
+  const licensedPackage = licenseList.packages.find(({ name }) => name === packageName);
+  if (!licensedPackage) return <NotFoundScreen />;
+  return (
+    <StackScreen title="License">
+      <PageScrollView contentContainerStyle={styles.spaced}>
+        <Card color="accentSurface">
+          <AppText role="heading" variant="barTitle">
+            {packageName}
+          </AppText>
+          <SecondaryText>{licensedPackage.license}</SecondaryText>
+        </Card>
+        <Card style={styles.spaced}>
+          {licensedPackage.paragraphIndexes.map((paragraphIndex, index) => (
+            <AppText key={index} selectable variant="secondary">
+              {licenseList.paragraphs[paragraphIndex]}
+            </AppText>
+          ))}
+        </Card>
+      </PageScrollView>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { gap: 12 },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { ScrollingTable } from "@/src/lib/components/layout/scrolling-table";
+import { CORRELATIVE_BEGINNINGS, CORRELATIVE_ENDINGS } from "@/src/lib/esperanto/correlatives";
+import type { GetExample } from "@/src/lib/features/guide/examples";
+import { ExampleCell } from "./example-views";
+
+/** Fits "individual". */
+const ROW_TITLE_WIDTH = 64;
+/** Fits "neniam" and "everywhere". */
+const MIN_CELL_WIDTH = 76;
+
+export function CorrelativeTable({ getExample }: { getExample: GetExample }): ReactNode {
+  const rows = CORRELATIVE_ENDINGS.map((ending) => ({
+    title: `-${ending.text}\n${ending.meaning}`,
+    cells: CORRELATIVE_BEGINNINGS.map((beginning) => (
+      <ExampleCell key={beginning.text} example={getExample(beginning.text + ending.text)} />
+    )),
+  }));
+  return (
+    <ScrollingTable
+      columnTitles={CORRELATIVE_BEGINNINGS.map(({ text, meaning }) => `${text}-\n${meaning}`)}
+      rows={rows}
+      rowTitleWidth={ROW_TITLE_WIDTH}
+      minCellWidth={MIN_CELL_WIDTH}
+    />
+  );
+}
