@@ -27,11 +27,11 @@ const glossSchema = z.object({
   text: z.string().overwrite(cleanText).max(MAX_GLOSS_LENGTH, getLengthMessage(MAX_GLOSS_LENGTH)),
 });
 
-/** Returns `note` in NFC, with LF line breaks and no control character other than LF and tab. */
+/** Returns `note` in NFC, with plain spaces, and no control character other than LF and tab. */
 function cleanNote(note: string): string {
   return note
     .replace(/\r\n?/g, "\n")
-    .replace(/(?![\n\t])\p{Cc}/gu, " ")
+    .replace(/(?![\n\t])[\p{Cc}\p{Zs}]/gu, " ")
     .trim()
     .normalize("NFC");
 }

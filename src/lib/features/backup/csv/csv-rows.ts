@@ -12,9 +12,9 @@ export interface CsvRow {
 }
 
 /** Papa Parse reads a quote as plain text if a space precedes it: `hundo, "dog, hound"`. */
-function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string {
+function trimQuotedCells(text: string, delimiter: string): string {
   const quotedCell = new RegExp(
-    `(^|${delimiter}) *("[^"]*(?:""[^"]*)*")(?= *(?:${delimiter}|$))`,
+    `(^|${delimiter}) *("[^"]*(?:""[^"]*)*") *(?=${delimiter}|$)`,
     "gm",
   );
   return text.replace(quotedCell, "$1$2");
@@ -25,7 +25,7 @@ export function parseRows(text: string, delimiter: string, maxRowCount: number):
   const rows: CsvRow[] = [];
   let firstLine = 1;
   // Papa Parse expects one kind of line break, and an edited file may mix them.
-  Papa.parse<string[]>(removeSpacesBeforeQuotedCells(text.replace(/\r\n?/g, "\n"), delimiter), {
+  Papa.parse<string[]>(trimQuotedCells(text.replace(/\r\n?/g, "\n"), delimiter), {
     delimiter,
     newline: "\n",
     // Fast mode splits the whole text into lines before the first step.

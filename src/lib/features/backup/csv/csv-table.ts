@@ -15,7 +15,8 @@ export interface CsvTable extends CsvLayout {
   ignoredColumnNames: string[];
 }
 
-const DELIMITERS = [",", ";", "\t"];
+/** A tie goes to the last one. */
+const DELIMITERS = [";", "\t", ","];
 /** The start of a file that decides its layout: any title, the header and enough words. */
 const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 50_000;
