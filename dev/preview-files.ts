@@ -12,6 +12,9 @@ import "../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js";
 
 declare const sqlite3InitModule: (options: { wasmBinary: ArrayBuffer }) => Promise<Sqlite3Static>;
 
+// sqlite-wasm warns that its OPFS storage is unavailable, which the preview does not use.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 function fetchAsset(assetId: number): Promise<Response> {
   return fetch(Asset.fromModule(assetId).uri);
 }
