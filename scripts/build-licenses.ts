@@ -1,5 +1,5 @@
 // Builds the list of open-source licenses unless it is current. Writes only to standard error.
-import { init as scanPackages, type ModuleInfos } from "license-checker-rseidelsohn";
+import type { ModuleInfos } from "license-checker-rseidelsohn";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
@@ -62,6 +62,8 @@ runCommand(async () => {
   if (existsSync(LICENSES_PATH) && readFileSync(LICENSES_PATH, "utf8").includes(inputHash)) return;
 
   console.error("[licenses] Reading node_modules/");
+  // A static import would also slow down the runs that exit above.
+  const { init: scanPackages } = await import("license-checker-rseidelsohn");
   const lockfile = JSON.parse(readFileSync(LOCKFILE_PATH, "utf8")) as Lockfile;
   const licenseList = createLicenseList(lockfile, await promisify(scanPackages)({ start: "." }));
   mkdirSync(GENERATED_DIRECTORY, { recursive: true });

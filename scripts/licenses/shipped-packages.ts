@@ -23,7 +23,7 @@ const BUILD_TOOL_PATTERNS = [
   /^(react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
 
-/** Its module loader is in the bundle, but none of its dependencies are. */
+/** Adds polyfills to the bundle, but none of its dependencies. */
 const EXPO_CLI_NAME = "@expo/cli";
 
 interface InstalledPackage extends LockedPackage {

@@ -6,10 +6,15 @@ import { Card, RowGroup } from "@/src/lib/components/layout/card";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import { PAGE_MARGIN } from "@/src/lib/theme/layout";
 import { FONTS } from "@/src/lib/theme/typography";
+import { usePalette } from "@/src/lib/theme/use-palette";
 import { MarkdownLink } from "./markdown-link";
 
 /** The space between paragraphs, lists and whatever a page puts between them. */
 export const BLOCK_GAP = 12;
+
+function EmphasizedText({ children }: { children: ReactNode }): ReactNode {
+  return <Text style={[styles.emphasis, { color: usePalette().text }]}>{children}</Text>;
+}
 
 function getPlainText(node: ASTNode): string {
   return node.type === "text" ? node.content : node.children.map(getPlainText).join("");
@@ -84,11 +89,7 @@ const RENDER_RULES: RenderRules = {
   textgroup: renderTextGroup,
   text: (node) => node.content,
   strong: (node, children) => <StrongText key={node.key}>{children}</StrongText>,
-  em: (node, children) => (
-    <Text key={node.key} style={styles.emphasis}>
-      {children}
-    </Text>
-  ),
+  em: (node, children) => <EmphasizedText key={node.key}>{children}</EmphasizedText>,
 };
 
 /**

@@ -4,6 +4,8 @@ import { MarkdownScreen } from "@/src/lib/components/markdown/markdown-screen";
 const PRIVACY_MARKDOWN = `
 # Your words stay yours
 
+Everything you look up is answered on your phone.
+
 > **Vortero collects nothing**
 > It has no account, no ads and no analytics. It never connects to the internet, and it asks for no permissions.
 

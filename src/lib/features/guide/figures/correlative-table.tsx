@@ -6,8 +6,8 @@ import { ExampleCell } from "./example-views";
 
 /** Fits "individual". */
 const ROW_TITLE_WIDTH = 64;
-/** Fits "neniam" and "everywhere". */
-const MIN_CELL_WIDTH = 76;
+/** Fits "for some reason" on one line, which keeps the words of a row aligned. */
+const MIN_CELL_WIDTH = 100;
 
 export function CorrelativeTable({ getExample }: { getExample: GetExample }): ReactNode {
   const rows = CORRELATIVE_ENDINGS.map((ending) => ({

@@ -47,7 +47,7 @@ export const TYPING_PAGE: GuidePage = {
     `
 # Any keyboard will do
 
-Type **x** or **h** after a letter to give it its accent: *cxefo* becomes *ĉefo*. Capitals work too.
+Six letters have an accent. Type **x** or **h** after the plain letter: *cxefo* becomes *ĉefo*. Capitals work too.
 `,
     { type: "conversionTable" },
     `
@@ -79,6 +79,8 @@ export const READER_PAGE: GuidePage = {
   blocks: [
     `
 # Tap as you read
+
+Look up the words of a message, an article or a song without leaving the text.
 
 1. Open the **Reader** with the first icon at the top of Search.
 2. Tap **Paste**, or type an Esperanto text and tap **Read**.
