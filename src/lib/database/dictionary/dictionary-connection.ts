@@ -32,15 +32,16 @@ export async function openDictionary(options: DictionaryOptions): Promise<Dictio
   /** Null while the copy is being replaced. */
   let connection: SqlConnection | null = null;
   let extraction: Promise<SqlConnection> | null = null;
+  let isClosed = false;
 
-  async function close(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     const openConnection = connection;
     connection = null;
     await openConnection?.close();
   }
 
   async function replaceCopy(): Promise<SqlConnection> {
-    await close();
+    await closeConnection();
     await extractDictionary(files);
     connection = await openDictionaryFile(files);
     return connection;
@@ -50,6 +51,8 @@ export async function openDictionary(options: DictionaryOptions): Promise<Dictio
   async function runOnNewCopy<Result>(
     task: (newConnection: SqlConnection) => Result | Promise<Result>,
   ): Promise<Result> {
+    // A late query must not delete the copy that a retry has opened since.
+    if (isClosed) throw new Error("The dictionary connection is closed");
     try {
       extraction ??= replaceCopy();
       return await task(await extraction);
@@ -92,6 +95,11 @@ export async function openDictionary(options: DictionaryOptions): Promise<Dictio
     async verifyIntegrity() {
       if (!extraction) await assertDictionaryIntegrity(files).catch(recoverInBackground);
     },
-    close,
+    async close() {
+      isClosed = true;
+      // A replacement in progress ends by opening a connection.
+      await extraction?.catch(() => undefined);
+      await closeConnection();
+    },
   };
 }
