@@ -3,6 +3,7 @@ import { z } from "zod";
 import { GLOSS_SEPARATOR } from "@/src/lib/database/dictionary/dictionary-schema";
 import { removeInfinitiveMarker } from "@/src/lib/database/search-index/terms";
 import { TRANSITIVITIES, type Transitivity } from "@/src/lib/esperanto/conjugation";
+import { cleanText } from "@/src/lib/esperanto/normalization";
 import { indexByColumn, readTsv, RowError, type Located } from "./tsv";
 
 export interface SourceEntry {
@@ -20,7 +21,13 @@ export const idSchema = z
   .string()
   .regex(/^[1-9]\d*$/, "expected a positive integer")
   .transform(Number);
-const headwordSchema = z.string().regex(/\p{L}/u, "expected at least one letter");
+const headwordSchema = z
+  .string()
+  .regex(/\p{L}/u, "expected at least one letter")
+  .refine(
+    (headword) => headword === cleanText(headword),
+    "expected NFC, single inner spaces and no invisible characters",
+  );
 const glossListSchema = z
   .string()
   .transform((text) => text.split(GLOSS_SEPARATOR))

@@ -49,6 +49,21 @@ export function convertHPairs(text: string): string {
 }
 
 /**
+ * Lists the spellings that the lowercase `word` may stand for in the H-system, as typed first.
+ * Each of its first `maxPairCount` pairs is converted or kept: "chashundeto" has four spellings.
+ */
+export function listHSpellings(word: string, maxPairCount: number): string[] {
+  // The traditional H-system writes ŭ as a plain u: "antau".
+  const match = /[cghjsu]h|[ae]u(?!h)/.exec(word);
+  if (!match || maxPairCount === 0) return [word];
+  const [pair] = match;
+  const head = word.slice(0, match.index);
+  const convertedPair = pair.endsWith("h") ? convertPair(pair) : pair.replace("u", "ŭ");
+  const tails = listHSpellings(word.slice(match.index + pair.length), maxPairCount - 1);
+  return [pair, convertedPair].flatMap((letters) => tails.map((tail) => head + letters + tail));
+}
+
+/**
  * Lists the readings of `prefix + remainder`, with each H pair of `remainder` converted or kept.
  * A reading is dropped as soon as its text up to a pair starts no headword.
  */

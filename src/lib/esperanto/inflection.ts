@@ -59,6 +59,8 @@ const INFLECTION_RULES: readonly InflectionRule[] = [
   ...toInflectionRules(["noun", "pron"], listDeclensionRows("o")),
   ...toInflectionRules(["adj"], listDeclensionRows("a")),
   ...toInflectionRules(["pron", "num"], listDeclensionRows("u")),
+  // "ĉi tiun" is a form of the phrase "ĉi tiu".
+  ...toInflectionRules(["phrase"], [" tia", " tio", " tiu"].flatMap(listDeclensionRows)),
   ...toInflectionRules(["pron"], [["in", "i", "direct object form"]]),
   ...toInflectionRules(["adv"], [["en", "e", "direction form"]]),
   ...toInflectionRules(

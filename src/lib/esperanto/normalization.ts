@@ -18,8 +18,10 @@ export function cleanText(text: string): string {
 /** Returns the lowercase spelling of `text`, with diacritics and without surrounding punctuation. */
 export function normalizeSpelling(text: string): string {
   const lowercaseText = cleanText(text)
-    .toLowerCase()
     .replace(APOSTROPHES, "'")
+    // Expands full-width letters, and the ligatures in text copied from a PDF.
+    .normalize("NFKC")
+    .toLowerCase()
     .replace(HYPHENS, "-")
     // Some keyboards offer only u with a caron for u with a breve.
     .replace(/ǔ/g, "ŭ");
@@ -38,6 +40,10 @@ export function foldSpelling(spelling: string): string {
 /** Returns the form in which `text` is indexed and searched, such as `eoNorm` of a headword. */
 export function toSearchKey(text: string): string {
   return foldSpelling(normalizeSpelling(text));
+}
+
+export function hasDiacritics(text: string): boolean {
+  return /\p{M}/u.test(text.normalize("NFD"));
 }
 
 /** Replaces each run of letters in `text` with the result of `replaceWord`. */

@@ -1,4 +1,4 @@
-import { findAffix } from "./affixes";
+import { findAffix, type Affix } from "./affixes";
 import { findFunctionWord } from "./function-words";
 import type { MorphemeKind, MorphemePart } from "./morpheme";
 
@@ -21,8 +21,12 @@ const COSTS = {
   prefixAsRoot: 10,
   prefix: 5,
   suffix: 4,
+  rareSuffix: 6.5,
   technicalAffix: 7.5,
 };
+
+/** These also spell a linking o and the start of a root: "servoponto" is not serv-op-ont-o. */
+const RARE_SUFFIXES = new Set(["ont", "op", "ot"]);
 
 /** Endings inside a compound: dormoĉambro, unuafoje, multekosta, supreniri, sindefendo. */
 const LINKING_ENDING_COSTS = new Map([
@@ -50,6 +54,16 @@ interface SplitPair {
   awaitingRoot?: Split;
 }
 
+/** True for an affix whose letters occur by accident more often than as that affix. */
+export function isRareAffix(text: string): boolean {
+  return RARE_SUFFIXES.has(text) || (findAffix(text)?.isTechnical ?? false);
+}
+
+function getAffixCost({ text, kind, isTechnical }: Affix): number {
+  if (isTechnical) return COSTS.technicalAffix;
+  return RARE_SUFFIXES.has(text) ? COSTS.rareSuffix : COSTS[kind];
+}
+
 function getRootCost(text: string, weight: number): number {
   const affix = findAffix(text);
   if (affix?.kind === "prefix") return COSTS.prefixAsRoot;
@@ -64,10 +78,7 @@ function listPartOptions(text: string, rootTable: RootTable): PartOption[] {
   if (weight !== undefined) options.push({ kind: "root", cost: getRootCost(text, weight) });
 
   const affix = findAffix(text);
-  if (affix) {
-    const cost = affix.isTechnical ? COSTS.technicalAffix : COSTS[affix.kind];
-    options.push({ kind: affix.kind, cost });
-  }
+  if (affix) options.push({ kind: affix.kind, cost: getAffixCost(affix) });
   if (findFunctionWord(text)?.role === "prefix") {
     options.push({ kind: "prefix", cost: COSTS.prefix });
   }

@@ -1,6 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 import type { PartialHit, TermFilter } from "@/src/lib/database/search-index/partial-hits";
 import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
+import { hasDiacritics } from "@/src/lib/esperanto/normalization";
 import type { Reading, SearchQuery } from "./search-query";
 import type { SearchResult } from "./search-result";
 
@@ -20,7 +21,10 @@ function listFilters(reading: Reading, { prefersVerbs }: SearchQuery): TermFilte
     isPreferred,
   });
   if (reading.isAlternative) return [createFilter("spelled", false)];
-  if (language === "eo") return [createFilter("spelled", true), createFilter("folded", false)];
+  // A gloss such as "same" matches "ŝa" only when folded, so it ranks after "ŝafo".
+  if (language === "eo" || hasDiacritics(spelling)) {
+    return [createFilter("spelled", true), createFilter("folded", false)];
+  }
   if (prefersVerbs) return [createFilter("verb", true), createFilter("nonVerb", false)];
   return [createFilter("none", true)];
 }

@@ -1,5 +1,5 @@
 import type { Language } from "@/src/lib/database/search-index/schema";
-import { removeInfinitiveMarker } from "@/src/lib/database/search-index/terms";
+import { normalizeEnglish, removeInfinitiveMarker } from "@/src/lib/database/search-index/terms";
 import {
   convertHPairs,
   convertXPairs,
@@ -43,7 +43,12 @@ export interface SearchQuery {
   prefersVerbs: boolean;
   /** True when the last word ends with an apostrophe: "kor'". */
   isElided: boolean;
+  conversion: ConversionSetting;
 }
+
+const FINAL_APOSTROPHE = /\p{L}['’ʼ]\P{L}*$/u;
+/** Makes the final apostrophe a closing quotation mark: 'por' is no form of "poro". */
+const OPENING_SINGLE_QUOTE = /^\P{L}*['‘‚]/u;
 
 function toReading(language: Language, spelling: string, isAlternative: boolean): Reading {
   return { language, spelling, key: foldSpelling(spelling), isAlternative };
@@ -61,7 +66,7 @@ function listEsperantoReadings({ typedText, fieldText, conversion }: SearchReque
 }
 
 export function parseQuery(request: SearchRequest): SearchQuery {
-  const typedSpelling = normalizeSpelling(request.typedText);
+  const typedSpelling = normalizeEnglish(request.typedText);
   const englishSpelling = removeInfinitiveMarker(typedSpelling);
   const readings = [
     ...(request.mode === "en_eo" ? [] : listEsperantoReadings(request)),
@@ -71,6 +76,8 @@ export function parseQuery(request: SearchRequest): SearchQuery {
     readings: readings.filter(({ key }) => key !== ""),
     capitalizedText: /^\s*\p{Lu}/u.test(request.fieldText) ? cleanText(request.fieldText) : null,
     prefersVerbs: englishSpelling !== typedSpelling,
-    isElided: /\p{L}['’ʼ]\P{L}*$/u.test(request.fieldText),
+    isElided:
+      FINAL_APOSTROPHE.test(request.fieldText) && !OPENING_SINGLE_QUOTE.test(request.fieldText),
+    conversion: request.conversion,
   };
 }

@@ -3,6 +3,7 @@ import memoize from "lodash/memoize";
 import type { KeysByLanguage } from "@/src/lib/database/search-index/exact-hits";
 import type { Language } from "@/src/lib/database/search-index/schema";
 import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
+import { isAffixHeadword } from "@/src/lib/esperanto/tokenizer";
 import type { Reading, SearchQuery } from "./search-query";
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -59,7 +60,9 @@ async function verifyCandidates(
     const keys: KeysByLanguage = {};
     for (const reading of readings)
       keys[reading.language] = await proposeKeys(reading, searchIndex);
-    for (const { spelling } of await searchIndex.findExactHits(keys)) spellings.add(spelling);
+    for (const { spelling } of await searchIndex.findExactHits(keys)) {
+      if (!isAffixHeadword(spelling)) spellings.add(spelling);
+    }
   }
   return [...spellings].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,6 +1,7 @@
 import { listSearchIndexes, type Repositories } from "@/src/lib/database/repositories";
 import { convertInput, type ConversionOptions, type Lexicon } from "@/src/lib/esperanto/conversion";
 import type { ConvertText } from "@/src/lib/esperanto/field-input";
+import { isEnglishForm } from "./english/base-words";
 
 /** Combines the words of dictionary and custom entries. */
 function combineLexicons(repositories: Repositories): Lexicon {
@@ -14,11 +15,14 @@ function combineLexicons(repositories: Repositories): Lexicon {
       }
     });
   }
+  const isEnglishWord = (text: string): boolean => queryLexicons("isEnglishWord", text);
   return {
     isHeadword: (text) => queryLexicons("isHeadword", text),
     startsHeadword: (text) => queryLexicons("startsHeadword", text),
-    isEnglishWord: (text) => queryLexicons("isEnglishWord", text),
-    startsEnglishWord: (text) => queryLexicons("startsEnglishWord", text),
+    isEnglishWord,
+    // No gloss has "chefs" or "tuxedos", which must not become "ĉefs" and "tŭedos".
+    startsEnglishWord: (text) =>
+      queryLexicons("startsEnglishWord", text) || isEnglishForm(text, { isEnglishWord }),
   };
 }
 

@@ -1,6 +1,11 @@
 import type { SqlReader } from "@/src/lib/database/sql-connection";
 import type { Lexicon } from "@/src/lib/esperanto/conversion";
-import { foldSpelling, normalizeSpelling, toSearchKey } from "@/src/lib/esperanto/normalization";
+import {
+  foldSpelling,
+  hasDiacritics,
+  normalizeSpelling,
+  toSearchKey,
+} from "@/src/lib/esperanto/normalization";
 import { KEY_PREFIX_UPPER_BOUND } from "./exact-hits";
 import { LANGUAGE_CONDITIONS } from "./schema";
 
@@ -19,11 +24,15 @@ function getHeadwordParameters(text: string, patternEnd: "" | "*"): Record<strin
 }
 
 export function createLexicon(reader: SqlReader): Lexicon {
+  // The index is folded, and "ŝame" is not the English word "same".
+  function matchesEnglishWord(text: string, expressionEnd: "" | "*"): boolean {
+    const expression = `"${toSearchKey(text)}"${expressionEnd}`;
+    return !hasDiacritics(text) && reader.hasRowSync(MATCHES_ENGLISH_WORD, [expression]);
+  }
   return {
     isHeadword: (text) => reader.hasRowSync(IS_HEADWORD, getHeadwordParameters(text, "")),
     startsHeadword: (text) => reader.hasRowSync(STARTS_HEADWORD, getHeadwordParameters(text, "*")),
-    isEnglishWord: (text) => reader.hasRowSync(MATCHES_ENGLISH_WORD, [`"${toSearchKey(text)}"`]),
-    startsEnglishWord: (text) =>
-      reader.hasRowSync(MATCHES_ENGLISH_WORD, [`"${toSearchKey(text)}"*`]),
+    isEnglishWord: (text) => matchesEnglishWord(text, ""),
+    startsEnglishWord: (text) => matchesEnglishWord(text, "*"),
   };
 }

@@ -18,10 +18,15 @@ export function removeParentheses(gloss: string): string {
   return gloss.replace(/ ?\([^)]*\)/g, "").trim();
 }
 
+/** Normalizes a gloss or an English query. "toward(s)" becomes "towards". */
+export function normalizeEnglish(text: string): string {
+  return normalizeSpelling(text.replace(/[()]/g, ""));
+}
+
 /** A gloss is indexed without its leading "to ", both without and with its parentheses. */
 export function listGlossSpellings(gloss: string): string[] {
   const spellings = [removeParentheses(gloss), gloss].map((text) =>
-    removeInfinitiveMarker(normalizeSpelling(text.replace(/[()]/g, ""))),
+    removeInfinitiveMarker(normalizeEnglish(text)),
   );
   return [...new Set(spellings)].filter((spelling) => spelling !== "");
 }

@@ -1,3 +1,4 @@
+import type { Lexicon } from "@/src/lib/esperanto/conversion";
 import {
   applyInflectionRules,
   toInflectionRules,
@@ -80,14 +81,34 @@ function proposeUninflectedWords(word: string): LemmaCandidate[] {
   return [...irregularCandidates, ...regularCandidates];
 }
 
+/** A phrasal verb inflects its first word: "gave up". */
+function proposePhrasalVerbs(text: string): LemmaCandidate[] {
+  const spaceIndex = text.indexOf(" ");
+  if (spaceIndex < 0) return [];
+  return proposeUninflectedWords(text.slice(0, spaceIndex))
+    .filter(({ rule }) => rule.partsOfSpeech.includes("verb"))
+    .map(({ lemma, rule }) => ({ lemma: lemma + text.slice(spaceIndex), rule }));
+}
+
 /** Proposes the American base words that `lowercaseText` may be a form of. The caller verifies them. */
 export function proposeBaseWords(lowercaseText: string): LemmaCandidate[] {
   const americanText = toAmericanSpelling(lowercaseText);
-  const candidates = proposeUninflectedWords(lowercaseText);
+  const candidates = [
+    ...proposeUninflectedWords(lowercaseText),
+    ...proposePhrasalVerbs(lowercaseText),
+  ];
   if (americanText === lowercaseText) return candidates;
   return [
     { lemma: americanText, rule: BRITISH_SPELLING_RULE },
     ...proposeUninflectedWords(americanText),
     ...candidates,
   ];
+}
+
+/** True when `word` is an inflected form or a British spelling of a word of a gloss. */
+export function isEnglishForm(word: string, lexicon: Pick<Lexicon, "isEnglishWord">): boolean {
+  return (
+    /^[a-z]+$/i.test(word) &&
+    proposeBaseWords(word.toLowerCase()).some(({ lemma }) => lexicon.isEnglishWord(lemma))
+  );
 }
