@@ -1,0 +1,110 @@
+import { createWasmDriver } from "@/scripts/sqlite/wasm-driver";
+import { sqlite } from "@/test/support/sqlite";
+import { createSqlConnection, insertRows, selectTuples } from "./sql-connection";
+
+const INSERT_ITEM = "INSERT INTO item (name) VALUES (?)";
+
+let driver;
+let connection;
+beforeEach(async () => {
+  driver = createWasmDriver(new sqlite.oo1.DB());
+  connection = createSqlConnection(driver);
+  await connection.executeScript("CREATE TABLE item (name TEXT UNIQUE, size INTEGER)");
+});
+
+async function listNames() {
+  return (await selectTuples(connection, "name", "(SELECT * FROM item ORDER BY rowid)")).flat();
+}
+
+async function insertThenFail(transaction) {
+  await transaction.runStatement(INSERT_ITEM, ["uncommitted"]);
+  throw new Error("Task failed");
+}
+
+test("commits a transaction and returns the result of its task", async () => {
+  const result = await connection.runTransaction(async (transaction) => {
+    await transaction.runStatement(INSERT_ITEM, ["first"]);
+    return "result";
+  });
+  expect([result, await listNames()]).toEqual(["result", ["first"]]);
+});
+
+test("rolls back a transaction whose task rejects", async () => {
+  await expect(connection.runTransaction(insertThenFail)).rejects.toThrow("Task failed");
+  expect(await listNames()).toEqual([]);
+});
+
+test("reports the original error when SQLite has already rolled back", async () => {
+  const sql = "INSERT OR ROLLBACK INTO item (name) VALUES ('same'), ('same')";
+  const write = connection.runTransaction((transaction) => transaction.runStatement(sql));
+  await expect(write).rejects.toMatchObject({ message: expect.stringContaining("UNIQUE") });
+});
+
+test("keeps a concurrent statement out of an open transaction", async () => {
+  await Promise.allSettled([
+    connection.runTransaction(insertThenFail),
+    connection.runStatement(INSERT_ITEM, ["concurrent"]),
+  ]);
+  expect(await listNames()).toEqual(["concurrent"]);
+});
+
+test("runs concurrent transactions in the order of their calls", async () => {
+  const names = ["third", "first", "second"];
+  await Promise.all(
+    names.map((name) =>
+      connection.runTransaction((transaction) => transaction.runStatement(INSERT_ITEM, [name])),
+    ),
+  );
+  expect(await listNames()).toEqual(names);
+});
+
+test("prepares each SQL text once", async () => {
+  jest.spyOn(driver, "prepareStatement");
+  await connection.runStatement(INSERT_ITEM, ["first"]);
+  await connection.runStatement(INSERT_ITEM, ["second"]);
+  expect(driver.prepareStatement).toHaveBeenCalledTimes(1);
+});
+
+test("reuses a statement after it failed", async () => {
+  await Promise.allSettled(
+    ["same", "same", "other"].map((name) => connection.runStatement(INSERT_ITEM, [name])),
+  );
+  expect(await listNames()).toEqual(["same", "other"]);
+});
+
+test.each([
+  ["first", true],
+  ["second", false],
+])("hasRowSync for %j is %s", async (name, expected) => {
+  await connection.runStatement(INSERT_ITEM, ["first"]);
+  expect(connection.hasRowSync("SELECT 1 FROM item WHERE name = ?", [name])).toBe(expected);
+});
+
+test("finishes a pending statement before it closes", async () => {
+  const [rows] = await Promise.all([
+    connection.runStatement("SELECT 1 AS value"),
+    connection.close(),
+  ]);
+  expect(rows).toEqual([{ value: 1 }]);
+});
+
+test.each([0, 1, 10_001])("insertRows inserts %d rows in order", async (rowCount) => {
+  const rows = Array.from({ length: rowCount }, (_, size) => ({ name: `row ${size}`, size }));
+  await insertRows(connection, "item", rows);
+  expect(await listNames()).toEqual(rows.map(({ name }) => name));
+});
+
+test.each([
+  "'); DROP TABLE item; --",
+  '["json"]',
+  "007",
+  "null",
+  'a\\b\n\t"c"',
+  "a\0b",
+  "ĉ😀",
+  "",
+  null,
+])("insertRows and selectTuples keep the value %j", async (name) => {
+  await insertRows(connection, "item", [{ name }]);
+  expect(await listNames()).toEqual([name]);
+});
