@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: "flows", testMatch: "flows/*.spec.ts" },
     { name: "screenshots", testMatch: "capture-screenshots.ts", use: { deviceScaleFactor: 2 } },
+    { name: "store", testMatch: "capture-store-screenshots.ts" },
     { name: "speed", testMatch: "measure-screen-speed.ts" },
   ],
   webServer: { command: `sirv dev/build --single --quiet --port ${port}`, url: baseURL },

@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 import { getVisibleText } from "@/e2e/support/actions";
+import { ABOUT_SCENES } from "./about-scenes";
+import { BACKUP_SCENES } from "./backup-scenes";
 import { FORM_SCENES } from "./form-scenes";
 import { LIST_SCENES } from "./list-scenes";
 import { SEARCH_SCENES } from "./search-scenes";
@@ -16,6 +18,8 @@ export const SCENES = [
   ...LIST_SCENES,
   ...FORM_SCENES,
   ...STUDY_SCENES,
+  ...BACKUP_SCENES,
+  ...ABOUT_SCENES,
 ];
 
 /** Covers the animation of a sheet, and the layout of a list after a resize. */

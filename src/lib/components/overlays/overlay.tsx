@@ -53,6 +53,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.layer}

@@ -6,6 +6,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/src/lib/components/app-text";
 import { IconButton } from "@/src/lib/components/controls/icon-button";
@@ -49,6 +50,7 @@ interface SheetProps extends OverlayProps {
 /** A bottom sheet whose content scrolls. */
 export function Sheet({ title, variant = "picker", onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const isFullHeight = variant === "search";
   const isInspector = variant === "inspector";
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
@@ -70,7 +72,7 @@ export function Sheet({ title, variant = "picker", onClose, children }: SheetPro
         style={{ marginHorizontal: sideMargin }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <View style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
+          <View style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + PAGE_MARGIN }}>
             {!isInspector && (
               <AppText role="heading" variant="barTitle" style={styles.title}>
                 {title}

@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useState, type ReactNode } from "react";
 import { ConfirmActionDialog } from "@/src/lib/components/overlays/confirm-action-dialog";
@@ -11,7 +11,11 @@ export function UnsavedChangesGuard({
 }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    // A link that leads away opens its own screen above the editor first.
+    if (!navigation.isFocused()) router.back();
+    setBlockedAction(data.action);
+  });
   if (!blockedAction) return null;
   return (
     <ConfirmActionDialog

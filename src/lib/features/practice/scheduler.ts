@@ -8,7 +8,7 @@ export const GRADES = ["Again", "Hard", "Good", "Easy"] as const;
 export type Grade = (typeof GRADES)[number];
 
 /** A few minutes of practice. */
-const MAX_ROUND_SIZE = 20;
+export const MAX_ROUND_SIZE = 20;
 
 const FSRS_STATES = {
   learning: State.Learning,

@@ -12,7 +12,8 @@ interface PlatformProvidersProps {
 export function PlatformProviders({ adapters, children }: PlatformProvidersProps): ReactNode {
   return (
     <AdaptersContext value={adapters}>
-      <KeyboardProvider>{children}</KeyboardProvider>
+      {/* Preloading can flash the iOS keyboard at launch (keyboard-controller#1077). */}
+      <KeyboardProvider preload={false}>{children}</KeyboardProvider>
     </AdaptersContext>
   );
 }

@@ -1,3 +1,4 @@
+import { MAX_ROUND_SIZE } from "@/src/lib/features/practice/scheduler";
 import { formatCount } from "@/src/lib/components/format-count";
 import { MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from "@/src/lib/features/backup/limits";
 import { MAX_GLOSS_COUNT } from "@/src/lib/features/custom-entries/custom-entry-schema";
@@ -50,7 +51,7 @@ export const PRACTICE_PAGE: GuidePage = {
 Every favorite is a flashcard. The better you know it, the less often it comes back.
 
 1. Tap the **star** on the words you want to learn.
-2. On the **Favorites** tab, tap **Start** and pick a direction. A round has up to 20 cards.
+2. On the **Favorites** tab, tap **Start** and pick a direction. A round has up to ${MAX_ROUND_SIZE} cards.
 3. Think of the translation, tap **Show answer**, and grade yourself.
 
 ## The four grades
