@@ -11,18 +11,16 @@ export interface UserData {
   history: HistoryItem[];
 }
 
-async function countRows(executor: SqlExecutor, table: string): Promise<number> {
-  const sql = `SELECT count(*) AS rowCount FROM ${table}`;
-  const [row] = await executor.runStatement<{ rowCount: number }>(sql);
-  return row?.rowCount ?? 0;
+export interface WordCounts {
+  customEntries: number;
+  favorites: number;
 }
 
-export async function countItems(executor: SqlExecutor): Promise<Record<keyof UserData, number>> {
-  return {
-    customEntries: await countRows(executor, "custom_entry"),
-    favorites: await countRows(executor, "favorite"),
-    history: await countRows(executor, "history_item"),
-  };
+export async function countWords(executor: SqlExecutor): Promise<WordCounts> {
+  const [row] = await executor.runStatement<WordCounts>(`SELECT
+    (SELECT count(*) FROM custom_entry) AS customEntries,
+    (SELECT count(*) FROM favorite) AS favorites`);
+  return row ?? { customEntries: 0, favorites: 0 };
 }
 
 /** The three reads enter the connection's queue together, so no write comes between them. */

@@ -30,7 +30,13 @@ import {
   writeHistoryItems,
   type HistoryItem,
 } from "./history-queries";
-import { countItems, readUserData, writeUserData, type UserData } from "./user-data-queries";
+import {
+  countWords,
+  readUserData,
+  writeUserData,
+  type UserData,
+  type WordCounts,
+} from "./user-data-queries";
 
 export type UserCollection = keyof UserData;
 type ChangeListener = (changedCollections: readonly UserCollection[]) => void;
@@ -68,7 +74,7 @@ export interface UserDataRepo {
   deleteHistoryItem(id: string): Promise<void>;
   clearHistory(): Promise<void>;
 
-  countItems(): Promise<Record<UserCollection, number>>;
+  countWords(): Promise<WordCounts>;
   readUserData(): Promise<UserData>;
   /**
    * Passes the stored data to `planMerge`, and creates or replaces the items of the plan's
@@ -149,7 +155,7 @@ export function createUserDataRepo(connection: SqlConnection): UserDataRepo {
     clearHistory: () =>
       runWrite(["history"], (transaction) => transaction.runStatement("DELETE FROM history_item")),
 
-    countItems: () => countItems(connection),
+    countWords: () => countWords(connection),
     readUserData: () => readUserData(connection),
     async mergeUserData(planMerge, reportProgress) {
       const appliedPlan = await connection.runTransaction(async (transaction) => {

@@ -45,6 +45,7 @@ test.each([
   ["vorto,word", { eo: "vorto", en: ["word"] }],
   ["substantivo,noun", { eo: "substantivo", en: ["noun"] }],
   ["kuko,cake,from Linux club", { en: ["cake"], note: "from Linux club" }],
+  ["kuko,cake,cafe\u0301\u00a0talk", { note: "café talk" }],
   ["eo,en,root\nestro,boss,Cxef-", { rootId: getRootId("ĉef") }],
 ])("reads %j as %j", async (text, expectedEntry) => {
   expect((await readText(text)).entries).toMatchObject([expectedEntry]);
@@ -96,4 +97,9 @@ test("accepts 50,000 rows below a title and a header", () => {
 
 test("refuses 50,001 rows", () => {
   expect(() => readCsvTable("teo,tea\n".repeat(50_001))).toThrow("up to 50,000 rows");
+});
+
+test("refuses a row of more than 100,000 characters", async () => {
+  const text = `eo,en\nteo,${"tea;".repeat(25_000)}`;
+  await expect(readText(text)).rejects.toMatchObject({ title: "Line 2 is too long" });
 });

@@ -1,4 +1,7 @@
 import Papa from "papaparse";
+import { formatCount } from "@/src/lib/components/format-count";
+import { FileRefusalError } from "@/src/lib/features/backup/file-refusal";
+import { MAX_CSV_ROW_LENGTH } from "@/src/lib/features/backup/limits";
 import { unescapeFormula } from "./csv-cells";
 
 export interface CsvRow {
@@ -20,7 +23,7 @@ function trimQuotedCells(text: string, delimiter: string): string {
   return text.replace(quotedCell, "$1$2");
 }
 
-/** Returns the first `maxRowCount` rows of `text` that are not empty. */
+/** Returns the first `maxRowCount` rows of `text` that are not empty. Throws for an overlong row. */
 export function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   const rows: CsvRow[] = [];
   let firstLine = 1;
@@ -31,10 +34,18 @@ export function parseRows(text: string, delimiter: string, maxRowCount: number):
     // Fast mode splits the whole text into lines before the first step.
     fastMode: false,
     step({ data, errors }, parser) {
-      const lastLine = firstLine + data.join("").split("\n").length - 1;
+      const rowText = data.join(delimiter);
+      const hasQuoteError = errors.length > 0;
+      if (rowText.length > MAX_CSV_ROW_LENGTH && !hasQuoteError) {
+        throw new FileRefusalError(
+          `Line ${firstLine} is too long`,
+          `It has more than ${formatCount(MAX_CSV_ROW_LENGTH, "character")}. Put each word on a row of its own.`,
+        );
+      }
+      const lastLine = firstLine + rowText.split("\n").length - 1;
       const cells = data.map((cell) => unescapeFormula(cell.trim()));
       if (cells.some((cell) => cell !== "")) {
-        rows.push({ firstLine, lastLine, cells, hasQuoteError: errors.length > 0 });
+        rows.push({ firstLine, lastLine, cells, hasQuoteError });
       }
       firstLine = lastLine + 1;
       if (rows.length === maxRowCount) parser.abort();

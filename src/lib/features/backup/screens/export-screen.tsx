@@ -29,9 +29,9 @@ function CsvExportRow({ wordCount, onPress, ...content }: CsvExportRowProps): Re
 export function ExportScreen(): ReactNode {
   const { progress, exportFile } = useExport();
   const query = useDatabaseQuery({
-    key: ["itemCounts"],
-    dependsOn: ["customEntries", "favorites", "history"],
-    load: ({ userDataRepo }) => userDataRepo.countItems(),
+    key: ["wordCounts"],
+    dependsOn: ["customEntries", "favorites"],
+    load: ({ userDataRepo }) => userDataRepo.countWords(),
   });
 
   return (
@@ -46,9 +46,7 @@ export function ExportScreen(): ReactNode {
                 somewhere else.
               </AppText>
               <SecondaryText>
-                One file holds {formatCount(counts.customEntries, "custom entry", "custom entries")}
-                , {formatCount(counts.favorites, "favorite")},{" "}
-                {formatCount(counts.history, "history item")}, your practice schedules and your
+                One file holds your custom entries, favorites, practice schedules, history and
                 settings.
               </SecondaryText>
               <Button icon="export" label="Save a backup" onPress={() => exportFile("backup")} />

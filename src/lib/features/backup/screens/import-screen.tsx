@@ -20,7 +20,11 @@ export function ImportScreen(): ReactNode {
       {step.name === "start" ? (
         <Button icon="file" label="Choose a file" onPress={chooseFile} />
       ) : (
-        <Button variant="tonal" label="Choose another file" onPress={chooseFile} />
+        <Button
+          variant="tonal"
+          label={step.name === "preview" ? "Change file" : "Choose another file"}
+          onPress={chooseFile}
+        />
       )}
       {step.name === "preview" && step.content.confirmLabel !== null && (
         <Button label={step.content.confirmLabel} onPress={() => confirmImport(step.prepared)} />

@@ -86,14 +86,15 @@ export function PreviewList({ fileName, content }: PreviewListProps): ReactNode 
       renderItem={renderRow}
       scrollResetKey={content}
       header={
-        <>
+        // Lets a hardware keyboard scroll the list, whose rows are not controls.
+        <View tabIndex={0}>
           <RowGroup>
             <InfoRow icon="file" label={fileName} description={content.summary} />
           </RowGroup>
           {content.notices.map((notice) => (
             <FieldMessage key={notice} severity="warning" text={notice} />
           ))}
-        </>
+        </View>
       }
     />
   );

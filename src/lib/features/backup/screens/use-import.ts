@@ -31,10 +31,16 @@ interface ImportState {
   confirmImport: (prepared: PreparedImport) => void;
 }
 
-function describeImport(prepared: PreparedImport): PreviewContent {
-  return prepared.kind === "backup"
-    ? describeRestore(prepared.backup, prepared.plan, useSettings.getState())
-    : describeCsvImport(prepared.wordList, prepared.plan);
+function createPreviewStep(fileName: string, prepared: PreparedImport): ImportStep {
+  const content =
+    prepared.kind === "backup"
+      ? describeRestore(prepared.backup, prepared.plan, useSettings.getState())
+      : describeCsvImport(prepared.wordList, prepared.plan);
+  const hasDetails =
+    content.notices.length > 0 || content.sections.some(({ items }) => items.length > 0);
+  return hasDetails
+    ? { name: "preview", fileName, prepared, content }
+    : { name: "done", title: "Nothing to restore", message: content.summary };
 }
 
 export function useImport(): ImportState {
@@ -51,8 +57,7 @@ export function useImport(): ImportState {
       const prepared = await runWithProgress("Reading the file", (reportProgress) =>
         prepareImport(repositories, file, reportProgress),
       );
-      const content = describeImport(prepared);
-      setStep({ name: "preview", fileName: file.name, prepared, content });
+      setStep(createPreviewStep(file.name, prepared));
     } catch (error) {
       if (!(error instanceof FileRefusalError)) throw error;
       setStep({ name: "refused", title: error.title, message: error.message });
