@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getEntryRef } from "@/test/fixtures/dictionary-source";
 import {
   advanceTime,
   launchApp,
   listShownHeadwords,
+  navigateTo,
   pressControl,
   replaceFieldText,
   restartApp,
@@ -165,8 +166,7 @@ describe("links and shared text", () => {
 
   test("a search link closes the open screens and shows the results", async () => {
     await launchApp({ url: "/settings" });
-    act(() => router.navigate("/search?q=cxefo"));
-    await advanceTime();
+    await navigateTo("/search?q=cxefo");
     expect(getSearchField()).toHaveDisplayValue("ĉefo");
     expect(listShownHeadwords()).toEqual(["ĉefo"]);
     expect(router.canGoBack()).toBe(false);

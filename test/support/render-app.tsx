@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import sortBy from "lodash/sortBy";
 import { AccessibilityInfo } from "react-native";
 import { PlatformProviders } from "@/src/lib/features/shell/platform-providers";
 import { useReaderStore } from "@/src/lib/stores/reader-store";
@@ -43,6 +45,12 @@ export async function restartApp(device, url) {
   await launchApp({ device, url });
 }
 
+/** Opens `url` in the running app, as a deep link does. */
+export async function navigateTo(url) {
+  act(() => router.navigate(url));
+  await advanceTime();
+}
+
 // userEvent.press starts Android's ripple, whose native commands the Jest preset does not mock.
 export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -81,10 +89,14 @@ export const SEARCH_FIELD_LABEL = "Search the dictionary";
 /** The label of an entry row is "headword, part of speech, senses…". */
 const ENTRY_ROW_LABEL = /^([^,:]+), (noun|verb|adjective|adverb|preposition|pronoun|phrase), /;
 
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
+function getCellIndex(element) {
+  return element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
+}
+
 export function listShownHeadwords() {
-  return screen
-    .queryAllByLabelText(ENTRY_ROW_LABEL)
-    .map((row) => ENTRY_ROW_LABEL.exec(row.props.accessibilityLabel)[1]);
+  const rows = sortBy(screen.queryAllByLabelText(ENTRY_ROW_LABEL), getCellIndex);
+  return rows.map((row) => ENTRY_ROW_LABEL.exec(row.props.accessibilityLabel)[1]);
 }
 
 export function pressEntryRow(headword) {

@@ -23,3 +23,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 // A microtask, unlike the default timer, finishes inside the act() of the event that caused it.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// React captures a stack trace for each element, and jest-expo reads the file of each frame to find
+// a native module's mock. Jest's limit of 100 frames makes both slow.
+Error.stackTraceLimit = 15;
