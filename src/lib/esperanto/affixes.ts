@@ -1,4 +1,4 @@
-export type AffixKind = "prefix" | "suffix";
+type AffixKind = "prefix" | "suffix";
 
 export interface Affix {
   text: string;

@@ -1,5 +1,5 @@
 /** The 28 lowercase letters, in alphabetical order. */
-export const ESPERANTO_LETTERS = "abcĉdefgĝhĥijĵklmnoprsŝtuŭvz";
+const ESPERANTO_LETTERS = "abcĉdefgĝhĥijĵklmnoprsŝtuŭvz";
 
 const ESPERANTO_WORD = new RegExp(`^[${ESPERANTO_LETTERS}]+$`, "i");
 

@@ -14,7 +14,7 @@ interface Candidate extends Reading {
   inflection: LemmaCandidate | null;
 }
 
-export function listCandidates(query: SearchQuery): Candidate[] {
+function listCandidates(query: SearchQuery): Candidate[] {
   return query.readings.flatMap((reading) => {
     const { language, spelling } = reading;
     const inflections = language === "en" ? proposeBaseWords(spelling) : proposeLemmas(spelling);

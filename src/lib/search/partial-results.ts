@@ -21,10 +21,9 @@ function listFilters(reading: Reading, { prefersVerbs }: SearchQuery): TermFilte
     isPreferred,
   });
   if (reading.isAlternative) return [createFilter("spelled", false)];
+  if (language === "eo") return [createFilter("spelled", true), createFilter("folded", false)];
   // A gloss such as "same" matches "ŝa" only when folded, so it ranks after "ŝafo".
-  if (language === "eo" || hasDiacritics(spelling)) {
-    return [createFilter("spelled", true), createFilter("folded", false)];
-  }
+  if (hasDiacritics(spelling)) return [createFilter("none", false)];
   if (prefersVerbs) return [createFilter("verb", true), createFilter("nonVerb", false)];
   return [createFilter("none", true)];
 }

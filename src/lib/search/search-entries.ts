@@ -37,11 +37,13 @@ export async function searchEntries(
 
   // An unlisted word can still occur inside longer headwords, which do not explain it.
   const isUnlisted = results.every(({ tier }) => tier === TIERS.substring);
-  return {
-    results,
-    analysis: isUnlisted ? await analyzeWord(repositories.dictionaryRepo, query) : null,
-    suggestions: results.length === 0 ? await suggestSpellings(searchIndexes, query) : [],
-  };
+  const analysis = isUnlisted ? await analyzeWord(repositories.dictionaryRepo, query) : null;
+  if (results.length > 0) return { results, analysis, suggestions: [] };
+
+  // Two edits from a well-formed word is usually another word: "kateto" for "katineto".
+  const maxEditCount = analysis ? 1 : 2;
+  const suggestions = await suggestSpellings(searchIndexes, query, maxEditCount);
+  return { results, analysis, suggestions };
 }
 
 /** Looks up a complete word: the exact tier of `searchEntries`, or else its analysis. */

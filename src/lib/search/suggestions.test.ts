@@ -3,6 +3,8 @@ import { createCustomEntryRecord, createTestRepositories } from "@/test/support/
 
 test.each([
   ["a substitution", "hundp", "hundo"],
+  ["a wrong first letter", "qundido", "hundido"],
+  ["an extra last letter", "hundidoq", "hundido"],
   ["a deletion", "lernjo", "lernejo"],
   ["an insertion", "huundo", "hundo"],
   ["a transposition", "hnudo", "hundo"],
@@ -19,6 +21,7 @@ test.each([
   ["a query with results", "sano", "merged"],
   ["a query of two characters", "mq", "merged"],
   ["two edits in a short word", "hunpp", "merged"],
+  ["a well-formed word two edits from a headword", "hundidego", "merged"],
   ["gibberish", "qwrtzp", "merged"],
   ["a query that is close only to an affix", "1ej", "merged"],
   ["an English typo in EO→EN mode", "beutiful", "eo_en"],

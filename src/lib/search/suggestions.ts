@@ -1,5 +1,4 @@
 import { distance } from "fastest-levenshtein";
-import memoize from "lodash/memoize";
 import type { KeysByLanguage } from "@/src/lib/database/search-index/exact-hits";
 import type { Language } from "@/src/lib/database/search-index/schema";
 import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
@@ -21,10 +20,15 @@ const KEY_CHARACTERS: Record<Language, string> = {
   en: "abcdefghijklmnopqrstuvwxyz ",
 };
 
-/** Lists each text that differs from `key` by one deletion, swap, insertion or substitution. */
-function listKeysWithOneEdit({ key, language }: Reading): string[] {
+/** Lists texts that differ from `key` by one deletion, swap, insertion or substitution. */
+async function listKeysWithOneEdit(
+  { key, language }: Reading,
+  searchIndex: SearchIndex,
+): Promise<string[]> {
+  // The text before the edit stays as typed, so it must start an indexed key.
+  const maxEditIndex = await searchIndex.getIndexedPrefixLength(language, key);
   const keys: string[] = [];
-  for (let index = 0; index <= key.length; index++) {
+  for (let index = 0; index <= maxEditIndex; index++) {
     const head = key.slice(0, index);
     const tail = key.slice(index);
     keys.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
@@ -53,7 +57,7 @@ async function findKeysWithTwoEdits(
 async function verifyCandidates(
   searchIndexes: readonly SearchIndex[],
   readings: readonly Reading[],
-  proposeKeys: (reading: Reading, searchIndex: SearchIndex) => string[] | Promise<string[]>,
+  proposeKeys: (reading: Reading, searchIndex: SearchIndex) => Promise<string[]>,
 ): Promise<string[]> {
   const spellings = new Set<string>();
   for (const searchIndex of searchIndexes) {
@@ -67,18 +71,18 @@ async function verifyCandidates(
   return [...spellings].slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Suggests headwords and glosses that are one edit from the query, or else two. */
+/** Suggests headwords and glosses that are one edit from the query, or else two if allowed. */
 export async function suggestSpellings(
   searchIndexes: readonly SearchIndex[],
   query: SearchQuery,
+  maxEditCount: 1 | 2,
 ): Promise<string[]> {
   const readings = query.readings.filter(
     ({ key, isAlternative }) =>
       !isAlternative && key.length >= MIN_KEY_LENGTH && key.length <= MAX_KEY_LENGTH,
   );
   if (readings.length === 0) return [];
-  const getKeysWithOneEdit = memoize(listKeysWithOneEdit);
-  const suggestions = await verifyCandidates(searchIndexes, readings, getKeysWithOneEdit);
-  if (suggestions.length > 0) return suggestions;
+  const suggestions = await verifyCandidates(searchIndexes, readings, listKeysWithOneEdit);
+  if (suggestions.length > 0 || maxEditCount === 1) return suggestions;
   return verifyCandidates(searchIndexes, readings, findKeysWithTwoEdits);
 }

@@ -74,3 +74,25 @@ export async function listKeysInRange(executor: SqlExecutor, range: KeyRange): P
   );
   return tuples.flat();
 }
+
+/** Returns the length of the longest prefix of `key` that starts a key of `language`. */
+export async function getIndexedPrefixLength(
+  executor: SqlExecutor,
+  language: Language,
+  key: string,
+): Promise<number> {
+  // In sorted order, one of the two adjacent keys shares the longest prefix.
+  const terms = `FROM term WHERE ${LANGUAGE_CONDITIONS[language]}`;
+  const tuples = await selectTuples<[adjacentKey: string | null]>(
+    executor,
+    "key",
+    `(SELECT max(key) AS key ${terms} AND key < $key
+      UNION ALL SELECT min(key) ${terms} AND key >= $key)`,
+    { $key: key },
+  );
+  const isIndexedPrefix = (prefix: string): boolean =>
+    tuples.some(([adjacentKey]) => adjacentKey?.startsWith(prefix));
+  let length = key.length;
+  while (length > 0 && !isIndexedPrefix(key.slice(0, length))) length--;
+  return length;
+}
