@@ -11,6 +11,7 @@ import {
   replaceFieldText,
   SEARCH_FIELD_LABEL,
   selectPickerValue,
+  TAB_ROLE,
 } from "@/test/support/render-app";
 
 const HEADWORD_LABEL = "Esperanto word";
@@ -37,7 +38,7 @@ describe("saving", () => {
     expect(screen).toHavePathname("/custom");
     expect(listShownHeadwords()).toEqual(["memeo"]);
     expect(await userDataRepo.listCustomEntries()).toMatchObject([{ rootId: getRootId("kat") }]);
-    await pressControl("Search", "tab");
+    await pressControl("Search", TAB_ROLE);
     await replaceFieldText(SEARCH_FIELD_LABEL, "memeo");
     expect(screen.getByLabelText(/^memeo, noun, meme, custom/)).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import {
   pressEntryRow,
   removeEntryRow,
   replaceFieldText,
+  TAB_ROLE,
 } from "@/test/support/render-app";
 
 describe.each([
@@ -126,7 +127,7 @@ describe("history rules", () => {
     await launchApp({ url: "/favorites", favorites: ["muso"], history: ["kato"], settings });
     await pressEntryRow("muso");
     await pressControl("Back");
-    await pressControl("History", "tab");
+    await pressControl("History", TAB_ROLE);
     expect(listShownHeadwords()).toEqual(["kato"]);
     expect(screen.getByText(/^History is off/)).toBeOnTheScreen();
   });
@@ -136,7 +137,7 @@ describe("history rules", () => {
     const { userDataRepo } = await launchApp({ url: "/history", favorites: ["muso"], settings });
     await pressControl("Turn on");
     expect(screen.queryByText(/^History is off/)).toBeNull();
-    await pressControl("Favorites", "tab");
+    await pressControl("Favorites", TAB_ROLE);
     await pressEntryRow("muso");
     expect(await userDataRepo.listHistory()).toMatchObject([{ entryRef: getEntryRef("muso") }]);
   });
@@ -156,7 +157,7 @@ describe("a change shows on every open screen", () => {
   async function listHeadwordsByTab() {
     const headwordsByTab = {};
     for (const label of TAB_LABELS) {
-      await pressControl(label, "tab");
+      await pressControl(label, TAB_ROLE);
       headwordsByTab[label] = listShownHeadwords();
     }
     return headwordsByTab;

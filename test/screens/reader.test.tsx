@@ -8,6 +8,7 @@ import {
   pressControl,
   replaceFieldText,
   typeIntoField,
+  TAB_ROLE,
 } from "@/test/support/render-app";
 
 const TEXT_LABEL = "Esperanto text";
@@ -172,7 +173,7 @@ describe("unknown words", () => {
     await pressControl("Add “blogo” as a custom entry");
     await replaceFieldText("Meaning 1", "blog");
     await pressControl("Save");
-    await pressControl("Search", "tab");
+    await pressControl("Search", TAB_ROLE);
     await pressControl("Reader");
     expect(listShownWords()).toEqual(["La", "blogo"]);
     expect(listUnknownWords()).toEqual([]);

@@ -14,6 +14,7 @@ import {
   replaceFieldText,
   restartApp,
   SEARCH_FIELD_LABEL,
+  TAB_ROLE,
 } from "@/test/support/render-app";
 import { suspendReads } from "@/test/support/seeded-device";
 import { triggerSystemBack } from "@/test/support/system-back";
@@ -141,7 +142,7 @@ describe("not found and recovery", () => {
     // React logs the error that its boundary catches.
     jest.spyOn(console, "error").mockImplementation(() => {});
     await launchApp({ history: [{ headword: "kato", viewedAt: "invalid time" }] });
-    await pressControl("History", "tab");
+    await pressControl("History", TAB_ROLE);
     expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
     await pressControl("Start again");
     expect(screen.getByLabelText(SEARCH_FIELD_LABEL)).toBeOnTheScreen();
@@ -151,11 +152,14 @@ describe("not found and recovery", () => {
 describe("navigation", () => {
   test("each of the four tabs has the settings icon", async () => {
     await launchApp();
-    const tabLabels = screen.getAllByRole("tab").map(({ props }) => props.accessibilityLabel);
+    const tabLabels = screen
+      .getAllByRole(TAB_ROLE)
+      .filter(({ props }) => props.accessibilityState.selected !== undefined)
+      .map(({ props }) => props.accessibilityLabel);
     expect(tabLabels).toEqual(["Search", "Favorites", "History", "Custom"]);
     for (const name of tabLabels) {
-      await pressControl(name, "tab");
-      expect(screen.getByRole("tab", { name })).toBeSelected();
+      await pressControl(name, TAB_ROLE);
+      expect(screen.getByRole(TAB_ROLE, { name })).toBeSelected();
       expect(screen.getByLabelText("Settings")).toBeOnTheScreen();
     }
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import sortBy from "lodash/sortBy";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { PlatformProviders } from "@/src/lib/features/shell/platform-providers";
 import { useReaderStore } from "@/src/lib/stores/reader-store";
 import { useSearchStore } from "@/src/lib/stores/search-store";
@@ -83,6 +83,8 @@ export async function replaceFieldText(label, text) {
   await userEvent.paste(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export const TAB_ROLE = Platform.select({ ios: "button", android: "tab" });
 
 export const SEARCH_FIELD_LABEL = "Search the dictionary";
 

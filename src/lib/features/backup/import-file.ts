@@ -17,7 +17,7 @@ export type PreparedImport =
 /** Some file managers append a counter to a copy: "backup.json (1)". */
 const JSON_FILE_NAME = /\.json[^.]*$/i;
 
-function assertFileSize({ name, byteCount }: PickedFile): void {
+function assertFileSize(name: string, byteCount: number): void {
   const maxMegabytes = JSON_FILE_NAME.test(name) ? MAX_BACKUP_MEGABYTES : MAX_CSV_MEGABYTES;
   if (byteCount <= maxMegabytes * BYTES_PER_MEGABYTE) return;
   throw new FileRefusalError(
@@ -47,8 +47,11 @@ export async function prepareImport(
   file: PickedFile,
   reportProgress?: ReportProgress,
 ): Promise<PreparedImport> {
-  assertFileSize(file);
-  const text = decodeText(await file.readBytes());
+  assertFileSize(file.name, file.byteCount);
+  const bytes = await file.readBytes();
+  // A cloud provider can report a size of 0.
+  assertFileSize(file.name, bytes.length);
+  const text = decodeText(bytes);
   // Esperanto in UTF-16 without a byte order mark is valid UTF-8, with NUL between the letters.
   if (text.includes("\0")) throw createEncodingError();
 

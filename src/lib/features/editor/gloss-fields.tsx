@@ -7,6 +7,7 @@ import { IconButton } from "@/src/lib/components/controls/icon-button";
 import { TextField } from "@/src/lib/components/controls/text-field";
 import { useFieldOutline } from "@/src/lib/components/controls/use-field-outline";
 import { FieldMessage } from "@/src/lib/components/feedback/field-message";
+import { useExclusiveAction } from "@/src/lib/components/hooks/use-exclusive-action";
 import { RowGroup } from "@/src/lib/components/layout/card";
 import { MAX_GLOSS_COUNT } from "@/src/lib/features/custom-entries/custom-entry-schema";
 import type { EditorFieldProps } from "./editor-form-types";
@@ -68,6 +69,7 @@ function GlossRow({
 
 export function GlossFields({ control, onChangeGloss }: GlossFieldsProps): ReactNode {
   const { fields, append, remove } = useFieldArray({ control, name: "glosses" });
+  const removeGloss = useExclusiveAction(async (index: number) => remove(index));
   const { glosses: error } = useFormState({ control }).errors;
   const { outlineStyle, focusProps } = useFieldOutline(error !== undefined);
   return (
@@ -80,7 +82,7 @@ export function GlossFields({ control, onChangeGloss }: GlossFieldsProps): React
             control={control}
             index={index}
             onChangeGloss={onChangeGloss}
-            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+            onRemove={fields.length > 1 ? () => removeGloss(index) : undefined}
           />
         ))}
         {fields.length < MAX_GLOSS_COUNT ? (

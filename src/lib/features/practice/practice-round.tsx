@@ -4,6 +4,7 @@ import { SecondaryText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/controls/button";
 import { ProgressBar } from "@/src/lib/components/feedback/progress-bar";
 import { useExclusiveAction } from "@/src/lib/components/hooks/use-exclusive-action";
+import { useScreenNavigation } from "@/src/lib/components/hooks/use-screen-navigation";
 import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { StackScreen } from "@/src/lib/components/layout/stack-screen";
 import type { FavoriteWithEntry } from "@/src/lib/features/favorites/use-favorites";
@@ -24,13 +25,21 @@ interface PracticeRoundProps {
 
 export function PracticeRound({ cards, direction, onContinue }: PracticeRoundProps): ReactNode {
   const { userDataRepo } = useRepositories();
+  const { goBack } = useScreenNavigation();
   const [gradedCards, setGradedCards] = useState<GradedCard[]>([]);
   const [isRevealed, setIsRevealed] = useState(false);
-  // Both steps share one guard: their buttons have the same position, so a double tap hits both.
+  // All steps share one guard: their buttons have the same position, so a double tap hits both.
   const runStep = useExclusiveAction(async (step: () => unknown) => step());
 
   const card = cards[gradedCards.length];
-  if (!card) return <RoundSummary gradedCards={gradedCards} onContinue={onContinue} />;
+  if (!card)
+    return (
+      <RoundSummary
+        gradedCards={gradedCards}
+        onContinue={() => runStep(onContinue)}
+        onDone={() => runStep(goBack)}
+      />
+    );
 
   async function saveGrade({ entry, schedule }: FavoriteWithEntry, grade: Grade): Promise<void> {
     const isSaved = await attemptAction("Couldn’t save this grade.", () =>

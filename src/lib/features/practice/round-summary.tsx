@@ -7,7 +7,6 @@ import { EntryRow } from "@/src/lib/components/entries/entry-row";
 import { formatCount } from "@/src/lib/components/format-count";
 import { useAnnouncement } from "@/src/lib/components/hooks/use-announcement";
 import { useOpenEntry } from "@/src/lib/components/hooks/use-open-entry";
-import { useScreenNavigation } from "@/src/lib/components/hooks/use-screen-navigation";
 import { Icon } from "@/src/lib/components/icon";
 import { ButtonBar } from "@/src/lib/components/layout/button-bar";
 import { Card, RowGroup } from "@/src/lib/components/layout/card";
@@ -25,10 +24,10 @@ export interface GradedCard {
 interface RoundSummaryProps {
   gradedCards: readonly GradedCard[];
   onContinue: () => void;
+  onDone: () => void;
 }
 
-export function RoundSummary({ gradedCards, onContinue }: RoundSummaryProps): ReactNode {
-  const { goBack } = useScreenNavigation();
+export function RoundSummary({ gradedCards, onContinue, onDone }: RoundSummaryProps): ReactNode {
   const openEntry = useOpenEntry();
   const recalledCount = gradedCards.filter(({ grade }) => grade !== "Again").length;
   const message = `You remembered ${recalledCount} of ${formatCount(gradedCards.length, "word")}.`;
@@ -37,7 +36,7 @@ export function RoundSummary({ gradedCards, onContinue }: RoundSummaryProps): Re
   const footer = (
     <ButtonBar>
       <Button variant="tonal" label="Keep going" onPress={onContinue} />
-      <Button label="Done" onPress={goBack} />
+      <Button label="Done" onPress={onDone} />
     </ButtonBar>
   );
   return (

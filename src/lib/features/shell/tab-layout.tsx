@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Touchable } from "@/src/lib/components/controls/touchable";
 import { Icon, type IconName } from "@/src/lib/components/icon";
@@ -20,6 +20,9 @@ const TABS: readonly {
   { routeName: "custom", label: "Custom", icon: "customEntries" },
 ];
 
+/** VoiceOver has no trait for a tab, and would announce no role. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 /** Stays at the bottom of the window, so the keyboard hides it while the user types. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { surface, divider } = usePalette();
@@ -37,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}

@@ -6,7 +6,7 @@ import {
   type StartupFailure,
 } from "@/src/lib/database/startup";
 import { useAdapters } from "@/src/lib/platform/adapters-context";
-import { useChangeSettings, useSettings } from "@/src/lib/stores/settings-store";
+import { saveSettings, useSettings } from "@/src/lib/stores/settings-store";
 
 type DatabaseState =
   | { status: "opening" }
@@ -18,8 +18,7 @@ const INTEGRITY_CHECK_DELAY_MS = 2000;
 
 /** Opens the databases on mount and closes them on unmount. Settings must be loaded. */
 export function useDatabases(): DatabaseState {
-  const { files } = useAdapters();
-  const changeSettings = useChangeSettings();
+  const { files, storage } = useAdapters();
   const [state, setState] = useState<DatabaseState>({ status: "opening" });
 
   useEffect(() => {
@@ -39,12 +38,13 @@ export function useDatabases(): DatabaseState {
     opening.then(async (databases) => {
       setState({ status: "open", databases });
       if (dataVersion === files.bundledDataVersion) return;
-      await changeSettings({ dataVersion: files.bundledDataVersion });
+      // After a failed write, the next launch only extracts again.
+      await saveSettings(storage, { dataVersion: files.bundledDataVersion }).catch(() => undefined);
     }, showFailure);
 
     // showFailure has already handled a rejection of `opening`.
     return () => void opening.then((databases) => databases.close()).catch(() => undefined);
-  }, [files, changeSettings]);
+  }, [files, storage]);
 
   useEffect(() => {
     if (state.status !== "open") return;
