@@ -7,6 +7,7 @@ import { createReaderText } from "@/scripts/benchmark/reader-text";
 import { computePercentiles, printTable } from "@/scripts/benchmark/statistics";
 import { readSourceEntries } from "@/scripts/dictionary/source-entries";
 import { DATA_DIRECTORY } from "@/scripts/paths";
+import { SEARCH_DEBOUNCE_MS } from "@/src/lib/stores/search-store";
 import {
   getButton,
   getSearchField,
@@ -17,7 +18,6 @@ import {
 } from "./support/actions";
 
 const CPU_SLOWDOWN = 4;
-const SEARCH_DEBOUNCE_MS = 120;
 const REPEAT_COUNT = 10;
 /** Lets the previous step finish its off-screen rendering. */
 const IDLE_WAIT_MS = 600;

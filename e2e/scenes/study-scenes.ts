@@ -2,7 +2,6 @@ import {
   addFavorites,
   getTextField,
   openTab,
-  tapButton,
   tapPracticeButton,
 } from "@/e2e/support/actions";
 import { failStorageWrites } from "@/e2e/support/faults";

@@ -1,9 +1,12 @@
+import uniq from "lodash/uniq";
+import { isInfinitive } from "@/src/lib/esperanto/conjugation";
 import type { Morpheme } from "@/src/lib/esperanto/morpheme";
 import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 import { inferPartOfSpeech } from "@/src/lib/esperanto/part-of-speech-inference";
 import { listFamilyRoots } from "@/src/lib/esperanto/root-families";
 import { tokenizeText } from "@/src/lib/esperanto/tokenizer";
 import { computeFrequencyRanks } from "./frequency";
+import { addInfinitiveMarkers } from "./infinitive-markers";
 import type { SourceData } from "./source-data";
 import type { SourceEntry } from "./source-entries";
 import { createRootTable } from "./source-roots";
@@ -30,6 +33,9 @@ export function analyzeEntries(source: SourceData): AnalyzedEntry[] {
     const frequencyRank = frequencyRankById.get(entry.id) ?? null;
     return {
       ...entry,
+      glosses: isInfinitive(entry.headword, pos)
+        ? uniq(addInfinitiveMarkers(entry.glosses))
+        : entry.glosses,
       pos,
       morphemes,
       familyRoots: listFamilyRoots(morphemes, pos),

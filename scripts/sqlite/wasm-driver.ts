@@ -1,4 +1,6 @@
 import type { Database, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
+import memoize from "lodash/memoize";
+import zipObject from "lodash/zipObject";
 import type { SqlDriver, SqlParameters } from "@/src/lib/platform/adapters";
 
 /** Opens a writable in-memory database that starts as a copy of the file content `bytes`. */
@@ -21,12 +23,19 @@ export function createWasmDriver(database: Database): SqlDriver {
   return {
     prepareStatement(sql) {
       const statement = database.prepare(sql);
+      const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];
+      // Resolving a name costs as much as binding its value. Positions count from 1.
+      const getParameterIndex = memoize(
+        (key: string) => statement.getParamIndex(key) || Number(key) + 1,
+      );
 
       function runSync(parameters: SqlParameters): unknown[] {
         const rows: unknown[] = [];
         try {
-          if (statement.parameterCount > 0) statement.bind(parameters);
-          while (statement.step()) rows.push(statement.get({}));
+          for (const [key, value] of Object.entries(parameters)) {
+            statement.bind(getParameterIndex(key), value);
+          }
+          while (statement.step()) rows.push(zipObject(columnNames, statement.get([])));
         } finally {
           statement.reset();
         }

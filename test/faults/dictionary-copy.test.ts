@@ -92,7 +92,7 @@ describe("a copy that is corrupt in the middle", () => {
     async (tableName) => {
       writeFileSync(copyPath, corruptTable(tableName));
       const databases = await launchDatabases(files);
-      const searches = ["puppy", "shipo"].map((text) => searchHeadwords(databases, text));
+      const searches = ["puppy", "ŝip"].map((text) => searchHeadwords(databases, text));
       expect(await Promise.all(searches)).toEqual([["hundido"], ["ŝipo"]]);
       expect(files.copyBundledDictionary).toHaveBeenCalledTimes(1);
       expect(await readDirectoryState()).toEqual(expectedDirectoryState);

@@ -8,6 +8,7 @@ import {
   pressControl,
   pressEntryRow,
 } from "@/test/support/render-app";
+import { createCustomEntryRecord } from "@/test/support/test-repositories";
 
 function launchWithWord(headword, seed) {
   return launchApp({ url: `/entry/${getEntryRef(headword)}`, ...seed });
@@ -47,6 +48,12 @@ describe("content", () => {
     await launchWithWord(headword);
     expect(screen.getByRole("heading", { name: headword })).toBeOnTheScreen();
     expect(screen.queryAllByText("common")).toHaveLength(expectedCount);
+  });
+
+  test("lists a stem without a known root as a part", async () => {
+    const record = createCustomEntryRecord({ eo: "memeo" });
+    await launchApp({ customEntries: [record], url: `/entry/c:${record.id}` });
+    expect(screen.getByLabelText("meme, other, no known root")).toBeOnTheScreen();
   });
 
   test("shows a function word with its part of speech and no parts or links", async () => {

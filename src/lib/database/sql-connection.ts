@@ -107,6 +107,11 @@ export async function insertRows(
   }
 }
 
+/** Returns an SQL condition that can use an index: `column` starts with `parameter`. */
+export function getPrefixCondition(column: string, parameter: string): string {
+  return `${column} >= ${parameter} AND ${column} < ${parameter} || char(0x10FFFF)`;
+}
+
 export async function getUserVersion(executor: SqlExecutor): Promise<number> {
   const [row] = await executor.runStatement<{ user_version: number }>("PRAGMA user_version");
   return row?.user_version ?? 0;

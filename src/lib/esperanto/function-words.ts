@@ -52,6 +52,8 @@ const FUNCTION_WORD_BY_TEXT = new Map<string, FunctionWord>([
       ({ text, pos }) => [beginning.text + text, { pos, role: "root" }] as const,
     ),
   ),
+  // Replaces the correlative "in every way", which is unrelated to ĉielo "sky".
+  ["ĉiel", { pos: "adv", role: "isolated" }],
 ]);
 
 export function findFunctionWord(lowercaseWord: string): FunctionWord | undefined {

@@ -1,6 +1,7 @@
 import type { DictionaryRepo } from "@/src/lib/database/dictionary/dictionary-repo";
 import type { Root } from "@/src/lib/database/entry";
 import { findAffix } from "@/src/lib/esperanto/affixes";
+import { hasOnlyEsperantoLetters } from "@/src/lib/esperanto/alphabet";
 import { findEnding } from "@/src/lib/esperanto/endings";
 import type { Morpheme } from "@/src/lib/esperanto/morpheme";
 
@@ -23,7 +24,7 @@ function getEndingMeaning(text: string, isInsideWord: boolean): string {
   return INFLECTION_MEANINGS[text] ?? findEnding(text)?.meaning ?? "";
 }
 
-/** Gives the meaning of each morpheme, and leaves out those of the kind "other". */
+/** Gives the meaning of each morpheme, and leaves out spaces, punctuation and words without parts. */
 export async function explainMorphemes(
   dictionaryRepo: DictionaryRepo,
   morphemes: readonly Morpheme[],
@@ -34,9 +35,12 @@ export async function explainMorphemes(
   return morphemes.flatMap((morpheme, index): ExplainedMorpheme[] => {
     const text = morpheme.text.toLowerCase();
     const root = rootByText.get(text) ?? null;
-    if (morpheme.kind === "other") return [];
-    if (morpheme.kind === "root") return [{ ...morpheme, meaning: root?.meaning ?? "", root }];
     const isInsideWord = (morphemes[index + 1]?.kind ?? "other") !== "other";
+    if (morpheme.kind === "other") {
+      const isUnknownStem = isInsideWord && hasOnlyEsperantoLetters(text);
+      return isUnknownStem ? [{ ...morpheme, meaning: "no known root", root: null }] : [];
+    }
+    if (morpheme.kind === "root") return [{ ...morpheme, meaning: root?.meaning ?? "", root }];
     // A preposition used as a prefix has its meaning in the root table.
     const meaning =
       morpheme.kind === "ending"

@@ -1,13 +1,11 @@
 import { listSearchIndexes, type Repositories } from "@/src/lib/database/repositories";
-import { TIERS } from "@/src/lib/database/search-index/partial-hits";
-import { findExactResults } from "./exact-results";
-import { findPartialResults } from "./partial-results";
+import { TIERS } from "@/src/lib/database/search-index/partial-query";
+import { findExactMatches } from "./exact-matches";
+import { findPartialMatches } from "./partial-matches";
 import { parseQuery, type SearchRequest } from "./search-query";
-import { rankResults, type SearchResult } from "./search-result";
+import { loadRankedResults, type SearchResult } from "./search-result";
 import { suggestSpellings } from "./suggestions";
 import { analyzeWord, type WordAnalysis } from "./word-analysis";
-
-export const MAX_RESULT_COUNT = 100;
 
 export interface WordLookup {
   results: SearchResult[];
@@ -29,20 +27,18 @@ export async function searchEntries(
   if (query.readings.length === 0) return { results: [], analysis: null, suggestions: [] };
 
   const searchIndexes = listSearchIndexes(repositories);
-  const resultLists = await Promise.all([
-    ...searchIndexes.map((searchIndex) => findExactResults(searchIndex, query)),
-    ...searchIndexes.map((searchIndex) => findPartialResults(searchIndex, query, MAX_RESULT_COUNT)),
-  ]);
-  const results = rankResults(resultLists.flat(), query).slice(0, MAX_RESULT_COUNT);
+  const matches = [
+    ...(await findExactMatches(searchIndexes, query)),
+    ...(await findPartialMatches(repositories, query)),
+  ];
+  const results = await loadRankedResults(searchIndexes, matches, query);
 
   // An unlisted word can still occur inside longer headwords, which do not explain it.
   const isUnlisted = results.every(({ tier }) => tier === TIERS.substring);
   const analysis = isUnlisted ? await analyzeWord(repositories.dictionaryRepo, query) : null;
   if (results.length > 0) return { results, analysis, suggestions: [] };
 
-  // Two edits from a well-formed word is usually another word: "kateto" for "katineto".
-  const maxEditCount = analysis ? 1 : 2;
-  const suggestions = await suggestSpellings(searchIndexes, query, maxEditCount);
+  const suggestions = await suggestSpellings(searchIndexes, query, analysis !== null);
   return { results, analysis, suggestions };
 }
 
@@ -52,10 +48,9 @@ export async function lookUpWord(
   request: SearchRequest,
 ): Promise<WordLookup> {
   const query = parseQuery(request);
-  const resultLists = await Promise.all(
-    listSearchIndexes(repositories).map((searchIndex) => findExactResults(searchIndex, query)),
-  );
-  const results = rankResults(resultLists.flat(), query);
+  const searchIndexes = listSearchIndexes(repositories);
+  const matches = await findExactMatches(searchIndexes, query);
+  const results = await loadRankedResults(searchIndexes, matches, query);
   const analysis =
     results.length === 0 ? await analyzeWord(repositories.dictionaryRepo, query) : null;
   return { results, analysis };

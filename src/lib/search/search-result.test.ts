@@ -1,4 +1,4 @@
-import { TIERS } from "@/src/lib/database/search-index/partial-hits";
+import { TIERS } from "@/src/lib/database/search-index/partial-query";
 import {
   createRepositoriesWith,
   searchHeadwords,

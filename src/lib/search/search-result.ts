@@ -1,30 +1,56 @@
 import type { Entry } from "@/src/lib/database/entry";
-import type { Tier } from "@/src/lib/database/search-index/partial-hits";
+import type { RankedHit } from "@/src/lib/database/search-index/partial-hits";
+import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
 import type { LemmaCandidate } from "@/src/lib/esperanto/inflection";
 import type { SearchQuery } from "./search-query";
 
-/** An entry, with the reason why it matched. */
-export interface SearchResult {
-  entry: Entry;
-  tier: Tier;
-  /** The index of the matched gloss, or null when the headword matched. */
-  senseIndex: number | null;
+export const MAX_RESULT_COUNT = 100;
+
+/** A hit whose entry is not loaded yet. */
+export interface Match {
+  searchIndex: SearchIndex;
+  hit: RankedHit;
   /** Set when the query is an inflected form of the matched text. */
   inflection: LemmaCandidate | null;
-  /** True for the spelling as typed, and after "to " only for verbs. */
-  isPreferred: boolean;
-  /** The precomputed rank of the matched text. Lower is better. */
-  rank: number;
+}
+
+/** An entry, with the reason why it matched. */
+export interface SearchResult extends Omit<RankedHit, "entryId">, Pick<Match, "inflection"> {
+  entry: Entry;
+}
+
+/** Loads the entries of those `matches` that come from `searchIndex`. */
+async function loadResults(
+  searchIndex: SearchIndex,
+  matches: readonly Match[],
+): Promise<SearchResult[]> {
+  const ownMatches = matches.filter((match) => match.searchIndex === searchIndex);
+  const entryById = await searchIndex.loadEntries(ownMatches.map(({ hit }) => hit.entryId));
+  const results: SearchResult[] = [];
+  for (const { hit, inflection } of ownMatches) {
+    const { entryId, tier, senseIndex, isPreferred, rank } = hit;
+    const entry = entryById.get(entryId);
+    // "pras" is no present tense of the preposition "pri".
+    if (!entry || (inflection && !inflection.rule.partsOfSpeech.includes(entry.pos))) continue;
+    results.push({ entry, tier, senseIndex, inflection, isPreferred, rank });
+  }
+  return results;
 }
 
 function compareTrueFirst(first: boolean, second: boolean): number {
   return Number(second) - Number(first);
 }
 
-/** Sorts `results` best first and keeps the best result of each entry. */
-export function rankResults(results: readonly SearchResult[], query: SearchQuery): SearchResult[] {
-  const { capitalizedText } = query;
-  const sortedResults = [...results].sort(
+/** Returns the best result of each matched entry, best first and at most `MAX_RESULT_COUNT`. */
+export async function loadRankedResults(
+  searchIndexes: readonly SearchIndex[],
+  matches: readonly Match[],
+  { capitalizedText }: SearchQuery,
+): Promise<SearchResult[]> {
+  const results: SearchResult[] = [];
+  for (const searchIndex of searchIndexes)
+    results.push(...(await loadResults(searchIndex, matches)));
+  results.sort(
     (first, second) =>
       first.tier - second.tier ||
       compareTrueFirst(first.entry.isCustom, second.entry.isCustom) ||
@@ -34,11 +60,11 @@ export function rankResults(results: readonly SearchResult[], query: SearchQuery
       first.rank - second.rank,
   );
   const resultByEntryRef = new Map<string, SearchResult>();
-  for (const result of sortedResults) {
+  for (const result of results) {
     const { entryRef } = result.entry;
     if (!resultByEntryRef.has(entryRef)) resultByEntryRef.set(entryRef, result);
   }
-  return [...resultByEntryRef.values()];
+  return [...resultByEntryRef.values()].slice(0, MAX_RESULT_COUNT);
 }
 
 /** Returns a text such as "past tense of manĝi", or undefined for a literal match. */

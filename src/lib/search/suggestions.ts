@@ -8,10 +8,12 @@ import type { Reading, SearchQuery } from "./search-query";
 const MAX_SUGGESTION_COUNT = 3;
 /** A shorter query is one edit away from too many words. */
 const MIN_KEY_LENGTH = 3;
-/** Bounds the number of candidates, which is about 50 per character. */
+/** No headword of one word is longer. */
 const MAX_KEY_LENGTH = 24;
 const MIN_KEY_LENGTH_FOR_TWO_EDITS = 6;
-/** Words that are two edits away must share this many leading characters with the query. */
+/** A typo in the first letters of so long a word rarely leaves it well-formed. */
+const MIN_KEY_LENGTH_FOR_TRUSTED_START = 9;
+/** Edits after this many characters are found by reading the keys that start with them. */
 const SHARED_PREFIX_LENGTH = 3;
 
 /** The characters of search keys, which have no diacritics. */
@@ -20,18 +22,17 @@ const KEY_CHARACTERS: Record<Language, string> = {
   en: "abcdefghijklmnopqrstuvwxyz ",
 };
 
-/** Lists texts that differ from `key` by one deletion, swap, insertion or substitution. */
-async function listKeysWithOneEdit(
-  { key, language }: Reading,
-  searchIndex: SearchIndex,
-): Promise<string[]> {
-  // The text before the edit stays as typed, so it must start an indexed key.
-  const maxEditIndex = await searchIndex.getIndexedPrefixLength(language, key);
+function swapCharacters(key: string, index: number): string {
+  return key.slice(0, index) + key.charAt(index + 1) + key.charAt(index) + key.slice(index + 2);
+}
+
+/** Lists the results of one deletion, swap, insertion or substitution in the start of `key`. */
+function listKeysWithEarlyEdit({ key, language }: Reading): string[] {
   const keys: string[] = [];
-  for (let index = 0; index <= maxEditIndex; index++) {
+  for (let index = 0; index < SHARED_PREFIX_LENGTH; index++) {
     const head = key.slice(0, index);
     const tail = key.slice(index);
-    keys.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    keys.push(head + tail.slice(1), swapCharacters(key, index));
     for (const character of KEY_CHARACTERS[language]) {
       keys.push(head + character + tail, head + character + tail.slice(1));
     }
@@ -39,50 +40,71 @@ async function listKeysWithOneEdit(
   return keys;
 }
 
-async function findKeysWithTwoEdits(
-  { key, language }: Reading,
+/** Returns the Levenshtein distance, except that one swap of neighbors counts as one edit. */
+function countEdits(key: string, otherKey: string): number {
+  const editCount = distance(key, otherKey);
+  const isSwap =
+    editCount === 2 && [...key].some((_, index) => swapCharacters(key, index) === otherKey);
+  return isSwap ? 1 : editCount;
+}
+
+async function findKeysWithLateEdits(
   searchIndex: SearchIndex,
+  { key, language }: Reading,
+  maxEditCount: number,
 ): Promise<string[]> {
-  if (key.length < MIN_KEY_LENGTH_FOR_TWO_EDITS) return [];
   const nearbyKeys = await searchIndex.listKeysInRange({
     language,
     prefix: key.slice(0, SHARED_PREFIX_LENGTH),
-    minLength: key.length - 2,
-    maxLength: key.length + 2,
+    minLength: key.length - maxEditCount,
+    maxLength: key.length + maxEditCount,
   });
-  return nearbyKeys.filter((nearbyKey) => distance(key, nearbyKey) <= 2);
+  return nearbyKeys.filter((nearbyKey) => countEdits(key, nearbyKey) <= maxEditCount);
 }
 
-/** Returns the spellings of the candidate keys that exist, most common first. */
-async function verifyCandidates(
-  searchIndexes: readonly SearchIndex[],
-  readings: readonly Reading[],
-  proposeKeys: (reading: Reading, searchIndex: SearchIndex) => Promise<string[]>,
+async function proposeKeys(
+  searchIndex: SearchIndex,
+  reading: Reading,
+  isWellFormed: boolean,
 ): Promise<string[]> {
-  const spellings = new Set<string>();
-  for (const searchIndex of searchIndexes) {
-    const keys: KeysByLanguage = {};
-    for (const reading of readings)
-      keys[reading.language] = await proposeKeys(reading, searchIndex);
-    for (const { spelling } of await searchIndex.findExactHits(keys)) {
-      if (!isAffixHeadword(spelling)) spellings.add(spelling);
-    }
-  }
-  return [...spellings].slice(0, MAX_SUGGESTION_COUNT);
+  const { length } = reading.key;
+  // Two edits from a well-formed word is usually another word: "kateto" for "katineto".
+  const maxEditCount = isWellFormed || length < MIN_KEY_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  const keys = await findKeysWithLateEdits(searchIndex, reading, maxEditCount);
+  if (isWellFormed && length >= MIN_KEY_LENGTH_FOR_TRUSTED_START) return keys;
+  return [...keys, ...listKeysWithEarlyEdit(reading)];
 }
 
-/** Suggests headwords and glosses that are one edit from the query, or else two if allowed. */
+/**
+ * Suggests the most common headwords and glosses that are one edit from the query, or else two.
+ * `isWellFormed` says that the query splits into known morphemes.
+ */
 export async function suggestSpellings(
   searchIndexes: readonly SearchIndex[],
   query: SearchQuery,
-  maxEditCount: 1 | 2,
+  isWellFormed: boolean,
 ): Promise<string[]> {
   const readings = query.readings.filter(
     ({ key, isAlternative }) =>
       !isAlternative && key.length >= MIN_KEY_LENGTH && key.length <= MAX_KEY_LENGTH,
   );
   if (readings.length === 0) return [];
-  const suggestions = await verifyCandidates(searchIndexes, readings, listKeysWithOneEdit);
-  if (suggestions.length > 0 || maxEditCount === 1) return suggestions;
-  return verifyCandidates(searchIndexes, readings, findKeysWithTwoEdits);
+
+  const hits = [];
+  for (const searchIndex of searchIndexes) {
+    const keys: KeysByLanguage = {};
+    for (const reading of readings) {
+      keys[reading.language] = await proposeKeys(searchIndex, reading, isWellFormed);
+    }
+    hits.push(...(await searchIndex.findExactHits(keys)));
+  }
+
+  const wordHits = hits.filter(({ spelling }) => !isAffixHeadword(spelling));
+  const closestHits = wordHits.filter((hit) =>
+    readings.some(({ key }) => countEdits(key, hit.key) === 1),
+  );
+  const spellings = (closestHits.length > 0 ? closestHits : wordHits).map(
+    ({ spelling }) => spelling,
+  );
+  return [...new Set(spellings)].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -7,7 +7,12 @@ import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";
 import type { SqlValue } from "@/src/lib/platform/adapters";
 import { GLOSS_SEPARATOR } from "./dictionary-schema";
-import { findRoots, listRetiredRootIds, loadRootTable } from "./root-queries";
+import {
+  findRoots,
+  listRetiredRootIds,
+  listRootTextsByPrefix,
+  loadRootTable,
+} from "./root-queries";
 
 export interface DictionaryRepo {
   searchIndex: SearchIndex;
@@ -21,6 +26,8 @@ export interface DictionaryRepo {
   getRoots(ids: readonly (number | null)[]): Promise<Root[]>;
   /** Maps each text that exists to its root. A retired root maps to its replacement. */
   getRootsByText(texts: readonly string[]): Promise<Map<string, Root>>;
+  /** Lists `prefix` itself if it is a root, then the roots with the largest families. */
+  listRootTextsByPrefix(prefix: string, limit: number): Promise<string[]>;
   /** Lists the ids of the roots that were merged into `rootId`. */
   listRetiredRootIds(rootId: number): Promise<number[]>;
   /** Loads the part of the root table that `tokenizeText` needs for `texts`. */
@@ -89,6 +96,7 @@ export function createDictionaryRepo(reader: SqlReader): DictionaryRepo {
     getWordOfTheDay: async (dayNumber) => (await selectEntries(ENTRY_BY_DAY, dayNumber))[0] ?? null,
     getRoots: async (ids) => [...(await findRoots(reader, "id", ids)).values()],
     getRootsByText: (texts) => findRoots(reader, "text", texts),
+    listRootTextsByPrefix: (prefix, limit) => listRootTextsByPrefix(reader, prefix, limit),
     listRetiredRootIds: (rootId) => listRetiredRootIds(reader, rootId),
     loadRootTable: (texts) => loadRootTable(reader, texts),
   };

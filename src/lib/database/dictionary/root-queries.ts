@@ -1,5 +1,9 @@
 import type { Root } from "@/src/lib/database/entry";
-import { selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import {
+  getPrefixCondition,
+  selectTuples,
+  type SqlExecutor,
+} from "@/src/lib/database/sql-connection";
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";
 import { listRootTableKeys } from "@/src/lib/esperanto/tokenizer";
 
@@ -49,4 +53,17 @@ export async function loadRootTable(
     parameters,
   );
   return { weightByRoot: new Map(weights), exceptionByStem: new Map(exceptions) };
+}
+
+export async function listRootTextsByPrefix(
+  executor: SqlExecutor,
+  prefix: string,
+  limit: number,
+): Promise<string[]> {
+  const rows = await executor.runStatement<{ text: string }>(
+    `SELECT text FROM root WHERE ${getPrefixCondition("text", "$prefix")}
+      ORDER BY text = $prefix DESC, entryCount DESC LIMIT ${limit}`,
+    { $prefix: prefix },
+  );
+  return rows.map(({ text }) => text);
 }

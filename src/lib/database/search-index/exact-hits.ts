@@ -1,4 +1,8 @@
-import { selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import {
+  getPrefixCondition,
+  selectTuples,
+  type SqlExecutor,
+} from "@/src/lib/database/sql-connection";
 import { LANGUAGE_CONDITIONS, type Language } from "./schema";
 import type { Term } from "./terms";
 
@@ -19,9 +23,6 @@ type ExactHitTuple = [
   senseIndex: number | null,
   isVerb: number,
 ];
-
-/** An SQL expression that sorts after every text that starts with the parameter `$key`. */
-export const KEY_PREFIX_UPPER_BOUND = "$key || char(0x10FFFF)";
 
 function buildLookup(language: Language): string {
   return `
@@ -67,32 +68,10 @@ export async function listKeysInRange(executor: SqlExecutor, range: KeyRange): P
     executor,
     "key",
     `(SELECT DISTINCT key FROM term
-      WHERE key >= $key AND key < ${KEY_PREFIX_UPPER_BOUND}
+      WHERE ${getPrefixCondition("key", "$key")}
         AND ${LANGUAGE_CONDITIONS[range.language]}
         AND length(key) BETWEEN $minLength AND $maxLength)`,
     { $key: range.prefix, $minLength: range.minLength, $maxLength: range.maxLength },
   );
   return tuples.flat();
-}
-
-/** Returns the length of the longest prefix of `key` that starts a key of `language`. */
-export async function getIndexedPrefixLength(
-  executor: SqlExecutor,
-  language: Language,
-  key: string,
-): Promise<number> {
-  // In sorted order, one of the two adjacent keys shares the longest prefix.
-  const terms = `FROM term WHERE ${LANGUAGE_CONDITIONS[language]}`;
-  const tuples = await selectTuples<[adjacentKey: string | null]>(
-    executor,
-    "key",
-    `(SELECT max(key) AS key ${terms} AND key < $key
-      UNION ALL SELECT min(key) ${terms} AND key >= $key)`,
-    { $key: key },
-  );
-  const isIndexedPrefix = (prefix: string): boolean =>
-    tuples.some(([adjacentKey]) => adjacentKey?.startsWith(prefix));
-  let length = key.length;
-  while (length > 0 && !isIndexedPrefix(key.slice(0, length))) length--;
-  return length;
 }

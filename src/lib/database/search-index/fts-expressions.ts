@@ -2,7 +2,7 @@
 // are enough to keep it from being read as FTS5 syntax.
 
 /** Candidates are verified against the whole key, so more tokens would only add index seeks. */
-const MAX_TOKEN_COUNT = 4;
+const MAX_TOKEN_COUNT = 3;
 const TRIGRAM_LENGTH = 3;
 const TRIGRAM_COMPLETIONS = [..."abcdefghijklmnopqrstuvwxyz "];
 

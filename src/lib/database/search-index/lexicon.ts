@@ -1,4 +1,4 @@
-import type { SqlReader } from "@/src/lib/database/sql-connection";
+import { getPrefixCondition, type SqlReader } from "@/src/lib/database/sql-connection";
 import type { Lexicon } from "@/src/lib/esperanto/conversion";
 import {
   foldSpelling,
@@ -6,14 +6,13 @@ import {
   normalizeSpelling,
   toSearchKey,
 } from "@/src/lib/esperanto/normalization";
-import { KEY_PREFIX_UPPER_BOUND } from "./exact-hits";
 import { LANGUAGE_CONDITIONS } from "./schema";
 
 const SELECT_HEADWORD = `
   SELECT 1 FROM term WHERE ${LANGUAGE_CONDITIONS.eo} AND coalesce(spelling, key) GLOB $pattern`;
 const IS_HEADWORD = `${SELECT_HEADWORD} AND key = $key LIMIT 1`;
 const STARTS_HEADWORD = `
-  ${SELECT_HEADWORD} AND key >= $key AND key < ${KEY_PREFIX_UPPER_BOUND} LIMIT 1`;
+  ${SELECT_HEADWORD} AND ${getPrefixCondition("key", "$key")} LIMIT 1`;
 const MATCHES_ENGLISH_WORD = "SELECT 1 FROM en_words WHERE en_words MATCH ? LIMIT 1";
 
 /** `text` consists of letters, so it has no GLOB syntax. */

@@ -1,32 +1,21 @@
+import memoize from "lodash/memoize";
 import { selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
-import type { SqlValue } from "@/src/lib/platform/adapters";
 import { buildSubstringExpression, buildWordStartExpression } from "./fts-expressions";
-import type { Language } from "./schema";
+import type { PartialQuery, TermFilter, Tier } from "./partial-query";
+import { buildPartialSql, SELECTIVE_KEY_LENGTH } from "./partial-sql";
 
-/** Match tiers. Lower is better. */
-export const TIERS = { exact: 0, prefix: 1, wordStart: 2, substring: 3 } as const;
-export type Tier = (typeof TIERS)[keyof typeof TIERS];
-
-/** Selects terms of one language that contain `key`. */
-export interface TermFilter {
-  language: Language;
-  key: string;
-  spelling: string;
-  /** `spelled` terms contain `spelling`. `folded` terms match only without diacritics. */
-  restriction: "none" | "spelled" | "folded" | "verb" | "nonVerb";
-  /** Within a tier, the hits of preferred filters come first. */
-  isPreferred: boolean;
-}
-
-export interface PartialHit {
+export interface RankedHit {
   tier: Tier;
+  /** True for the spelling as typed, and after "to " only for verbs. */
   isPreferred: boolean;
+  /** The precomputed rank of the matched text. Lower is better. */
   rank: number;
   entryId: number;
+  /** The index of the matched gloss, or null when the headword matched. */
   senseIndex: number | null;
 }
 
-type PartialHitTuple = [
+type RankedHitTuple = [
   tier: Tier,
   isPreferred: number,
   rank: number,
@@ -34,84 +23,54 @@ type PartialHitTuple = [
   senseIndex: number | null,
 ];
 
-type NamedParameters = Record<string, SqlValue>;
-
-function canMatchInTier({ language, key }: TermFilter, tier: Tier): boolean {
-  if (tier === TIERS.prefix) return true;
-  return [...key].length > 1 && (tier === TIERS.substring || language === "en");
+/** The SQL depends on the lengths of the keys, but not on their text. */
+function getStatementKey({ filters, lastTier, hitLimit }: PartialQuery): string {
+  const filterKeys = filters.map(({ language, key, requiresSpelling, preference }) =>
+    [
+      language,
+      Math.min([...key].length, SELECTIVE_KEY_LENGTH),
+      requiresSpelling,
+      preference,
+    ].join(),
+  );
+  return [lastTier, hitLimit, ...filterKeys].join();
 }
 
-/** Builds the SELECT for one filter and tier, and adds the values that it binds to `parameters`. */
-function buildLookup(
-  filter: TermFilter,
-  filterIndex: number,
-  tier: Tier,
-  parameters: NamedParameters,
-): string {
-  function bindValue(name: string, value: string): string {
-    parameters[`$${name}${filterIndex}`] = value;
-    return `$${name}${filterIndex}`;
-  }
+const getStatement = memoize((query: PartialQuery) => {
+  const sql = buildPartialSql(query);
+  return { sql, parameterNames: new Set(sql.match(/\$\w+/g)) };
+}, getStatementKey);
 
-  const table = `${filter.language}_${tier === TIERS.substring ? "trigrams" : "words"}`;
-  const expression =
-    tier === TIERS.substring
-      ? bindValue("trigrams", buildSubstringExpression(filter.key))
-      : bindValue("words", buildWordStartExpression(filter.key));
-  const key = bindValue("key", filter.key);
-  const conditions = [
-    `${table} MATCH ${expression}`,
-    `${tier} = CASE WHEN instr(key, ${key}) = 1 THEN ${TIERS.prefix}
-      WHEN senseIndex IS NOT NULL AND instr(key, ' ' || ${key}) THEN ${TIERS.wordStart}
-      WHEN instr(key, ${key}) THEN ${TIERS.substring} END`,
-  ];
+const PARAMETER_BUILDERS = Object.entries<(filter: TermFilter) => string>({
+  $key: ({ key }) => key,
+  $spelling: ({ spelling }) => spelling,
+  $words: ({ key }) => buildWordStartExpression(key),
+  $trigrams: ({ key }) => buildSubstringExpression(key),
+});
 
-  const { restriction } = filter;
-  if (restriction === "verb") conditions.push("isVerb");
-  if (restriction === "nonVerb") conditions.push("NOT isVerb");
-  if (restriction === "spelled" || restriction === "folded") {
-    const offset = `instr(coalesce(spelling, key), ${bindValue("spelling", filter.spelling)})`;
-    const isSpelled = tier === TIERS.prefix ? `${offset} = 1` : `${offset} > 0`;
-    conditions.push(restriction === "spelled" ? isSpelled : `NOT ${isSpelled}`);
-  }
-
-  return `SELECT ${tier} AS tier, ${Number(filter.isPreferred)} AS isPreferred,
-    ${table}.rowid AS termId, entryId, senseIndex
-    FROM ${table} CROSS JOIN term ON term.id = ${table}.rowid WHERE ${conditions.join(" AND ")}`;
+function buildParameters(
+  { filters }: PartialQuery,
+  parameterNames: ReadonlySet<string>,
+): Record<string, string> {
+  const parameters: Record<string, string> = {};
+  filters.forEach((filter, index) => {
+    for (const [prefix, buildValue] of PARAMETER_BUILDERS) {
+      // Binding a name that the statement lacks is an error.
+      if (parameterNames.has(prefix + index)) parameters[prefix + index] = buildValue(filter);
+    }
+  });
+  return parameters;
 }
 
-/**
- * Returns the first `hitLimit` prefix, word-start and substring hits, ordered by tier, preference
- * and rank. SQLite runs the parts of UNION ALL in order and skips those after the limit.
- */
+/** Returns the first prefix, word-start and substring hits, by tier, preference and rank. */
 export async function findPartialHits(
   executor: SqlExecutor,
-  filters: readonly TermFilter[],
-  hitLimit: number,
-): Promise<PartialHit[]> {
-  const parameters: NamedParameters = {};
-  const steps: string[] = [];
-  for (const tier of [TIERS.prefix, TIERS.wordStart, TIERS.substring]) {
-    for (const isPreferred of [true, false]) {
-      const lookups = filters.flatMap((filter, filterIndex) =>
-        filter.isPreferred === isPreferred && canMatchInTier(filter, tier)
-          ? [buildLookup(filter, filterIndex, tier, parameters)]
-          : [],
-      );
-      if (lookups.length === 0) continue;
-      steps.push(
-        `SELECT * FROM (${lookups.join(" UNION ALL ")} ORDER BY termId LIMIT ${hitLimit})`,
-      );
-    }
-  }
-
-  // The limit is a literal because SQLite recompiles a statement whenever its LIMIT is rebound.
-  const tuples = await selectTuples<PartialHitTuple>(
-    executor,
-    "tier, isPreferred, termId, entryId, senseIndex",
-    `(${steps.join(" UNION ALL ")} LIMIT ${hitLimit})`,
-    parameters,
-  );
+  query: PartialQuery,
+): Promise<RankedHit[]> {
+  const { sql, parameterNames } = getStatement(query);
+  const parameters = buildParameters(query, parameterNames);
+  const columns = "tier, isPreferred, termId, entryId, senseIndex";
+  const tuples = await selectTuples<RankedHitTuple>(executor, columns, `(${sql})`, parameters);
   return tuples.map(([tier, isPreferred, rank, entryId, senseIndex]) => ({
     tier,
     isPreferred: isPreferred === 1,

@@ -1,40 +1,31 @@
-import type { Entry } from "@/src/lib/database/entry";
 import type { SqlReader } from "@/src/lib/database/sql-connection";
 import type { Lexicon } from "@/src/lib/esperanto/conversion";
+import { createEntryCache, type EntryCache, type LoadEntries } from "./entry-cache";
 import {
   findExactHits,
-  getIndexedPrefixLength,
   listKeysInRange,
   type ExactHit,
   type KeyRange,
   type KeysByLanguage,
 } from "./exact-hits";
 import { createLexicon } from "./lexicon";
-import { findPartialHits, type PartialHit, type TermFilter } from "./partial-hits";
-import type { Language } from "./schema";
+import { findPartialHits, type RankedHit } from "./partial-hits";
+import type { PartialQuery } from "./partial-query";
 
 /** The searchable entries of one database. Dictionary and custom entries share this code. */
-export interface SearchIndex {
+export interface SearchIndex extends EntryCache {
   lexicon: Lexicon;
   findExactHits(keys: KeysByLanguage): Promise<ExactHit[]>;
-  findPartialHits(filters: readonly TermFilter[], hitLimit: number): Promise<PartialHit[]>;
-  getIndexedPrefixLength(language: Language, key: string): Promise<number>;
+  findPartialHits(query: PartialQuery): Promise<RankedHit[]>;
   listKeysInRange(range: KeyRange): Promise<string[]>;
-  /** Loads the entries that hits refer to, keyed by `entryId`. */
-  loadEntries(entryIds: readonly number[]): Promise<ReadonlyMap<number, Entry>>;
 }
 
-export function createSearchIndex(
-  reader: SqlReader,
-  loadEntries: SearchIndex["loadEntries"],
-): SearchIndex {
+export function createSearchIndex(reader: SqlReader, loadEntries: LoadEntries): SearchIndex {
   return {
     lexicon: createLexicon(reader),
     findExactHits: (keys) => findExactHits(reader, keys),
-    findPartialHits: (filters, hitLimit) => findPartialHits(reader, filters, hitLimit),
-    getIndexedPrefixLength: (language, key) => getIndexedPrefixLength(reader, language, key),
+    findPartialHits: (query) => findPartialHits(reader, query),
     listKeysInRange: (range) => listKeysInRange(reader, range),
-    loadEntries: async (entryIds) =>
-      entryIds.length === 0 ? new Map() : loadEntries([...new Set(entryIds)]),
+    ...createEntryCache(loadEntries),
   };
 }

@@ -88,8 +88,12 @@ export interface UserDataRepo {
 
 export function createUserDataRepo(connection: SqlConnection): UserDataRepo {
   const listeners = new Set<ChangeListener>();
+  const searchIndex = createSearchIndex(connection, (entryIds) =>
+    findCustomEntries(connection, "entryId", entryIds),
+  );
 
   function notifyListeners(collections: readonly UserCollection[]): void {
+    if (collections.includes("customEntries")) searchIndex.clearEntryCache();
     for (const listener of listeners) listener(collections);
   }
 
@@ -109,9 +113,7 @@ export function createUserDataRepo(connection: SqlConnection): UserDataRepo {
   }
 
   return {
-    searchIndex: createSearchIndex(connection, (entryIds) =>
-      findCustomEntries(connection, "entryId", entryIds),
-    ),
+    searchIndex,
     subscribeToChanges(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

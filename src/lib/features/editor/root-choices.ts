@@ -14,15 +14,19 @@ export interface RootSection {
 
 /** The picker's list is not virtualized. */
 const MAX_MATCHING_ROOT_COUNT = 30;
+/** Leaves room above the keyboard for the roots that match by meaning. */
+const MAX_PREFIX_MATCH_COUNT = 6;
 
-/** Finds the root that the query spells, then the roots of the words that it matches. */
+/** Finds the roots that start with the query, then the roots of the words that it matches. */
 export async function searchRoots(
   repositories: Repositories,
   request: SearchRequest,
 ): Promise<RootSection[]> {
   const { results } = await searchEntries(repositories, request);
-  const rootByText = await repositories.dictionaryRepo.getRootsByText([
-    ...listWords(request.fieldText.toLowerCase()),
+  const { dictionaryRepo } = repositories;
+  const [prefix] = listWords(request.fieldText.toLowerCase());
+  const rootByText = await dictionaryRepo.getRootsByText([
+    ...(prefix ? await dictionaryRepo.listRootTextsByPrefix(prefix, MAX_PREFIX_MATCH_COUNT) : []),
     ...results
       .map(({ entry }) => listRootTexts(entry.morphemes))
       // The other roots of a compound or phrase are unrelated to the query.

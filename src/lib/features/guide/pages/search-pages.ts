@@ -1,6 +1,6 @@
 import { formatCount } from "@/src/lib/components/format-count";
 import type { GuidePage } from "@/src/lib/features/guide/guide-page";
-import { MAX_RESULT_COUNT } from "@/src/lib/search/search-entries";
+import { MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
 import { SEARCH_MODE_LABELS } from "@/src/lib/search/search-query";
 import { MAX_READER_TEXT_LENGTH } from "@/src/lib/stores/reader-store";
 

@@ -1,13 +1,12 @@
-import type { Entry } from "@/src/lib/database/entry";
 import type { ExactHit } from "@/src/lib/database/search-index/exact-hits";
-import { TIERS } from "@/src/lib/database/search-index/partial-hits";
+import { TIERS } from "@/src/lib/database/search-index/partial-query";
 import type { Language } from "@/src/lib/database/search-index/schema";
 import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
 import { proposeLemmas, type LemmaCandidate } from "@/src/lib/esperanto/inflection";
 import { foldSpelling } from "@/src/lib/esperanto/normalization";
 import { proposeBaseWords } from "./english/base-words";
 import type { Reading, SearchQuery } from "./search-query";
-import type { SearchResult } from "./search-result";
+import type { Match } from "./search-result";
 
 /** A text that matches in the exact tier: a reading itself, or a lemma proposed for it. */
 interface Candidate extends Reading {
@@ -36,36 +35,32 @@ function isPreferredHit(hit: ExactHit, candidate: Candidate, query: SearchQuery)
   return hit.language === "eo" || !query.prefersVerbs || hit.isVerb;
 }
 
-function acceptsHit(candidate: Candidate, hit: ExactHit, entry: Entry): boolean {
+function acceptsHit(candidate: Candidate, hit: ExactHit): boolean {
   if (candidate.language !== hit.language || candidate.key !== hit.key) return false;
   // Folding an alternative reading would let "she" match "se".
-  if (candidate.isAlternative && candidate.spelling !== hit.spelling) return false;
-  return candidate.inflection?.rule.partsOfSpeech.includes(entry.pos) ?? true;
+  return !candidate.isAlternative || candidate.spelling === hit.spelling;
 }
 
-/** Finds the entries whose headword or gloss equals the query or is its lemma. Unordered. */
-export async function findExactResults(
-  searchIndex: SearchIndex,
+/** Finds the headwords and glosses that equal the query or may be its lemma. */
+export async function findExactMatches(
+  searchIndexes: readonly SearchIndex[],
   query: SearchQuery,
-): Promise<SearchResult[]> {
+): Promise<Match[]> {
   const candidates = listCandidates(query);
-  const listKeys = (language: Language): string[] =>
-    candidates.filter((candidate) => candidate.language === language).map(({ key }) => key);
-  const hits = await searchIndex.findExactHits({ eo: listKeys("eo"), en: listKeys("en") });
-  const entryById = await searchIndex.loadEntries(hits.map(({ entryId }) => entryId));
+  const keys: Record<Language, string[]> = { eo: [], en: [] };
+  for (const { language, key } of candidates) keys[language].push(key);
 
-  return hits.flatMap((hit) => {
-    const entry = entryById.get(hit.entryId);
-    if (!entry) return [];
-    return candidates
-      .filter((candidate) => acceptsHit(candidate, hit, entry))
-      .map((candidate) => ({
-        entry,
-        tier: TIERS.exact,
-        senseIndex: hit.senseIndex,
-        inflection: candidate.inflection,
-        isPreferred: isPreferredHit(hit, candidate, query),
-        rank: hit.rank,
-      }));
-  });
+  const matches: Match[] = [];
+  for (const searchIndex of searchIndexes) {
+    for (const exactHit of await searchIndex.findExactHits(keys)) {
+      const { rank, entryId, senseIndex } = exactHit;
+      for (const candidate of candidates) {
+        if (!acceptsHit(candidate, exactHit)) continue;
+        const isPreferred = isPreferredHit(exactHit, candidate, query);
+        const hit = { tier: TIERS.exact, isPreferred, rank, entryId, senseIndex };
+        matches.push({ searchIndex, hit, inflection: candidate.inflection });
+      }
+    }
+  }
+  return matches;
 }
