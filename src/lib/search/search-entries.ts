@@ -27,10 +27,11 @@ export async function searchEntries(
   if (query.readings.length === 0) return { results: [], analysis: null, suggestions: [] };
 
   const searchIndexes = listSearchIndexes(repositories);
-  const matches = [
-    ...(await findExactMatches(searchIndexes, query)),
-    ...(await findPartialMatches(repositories, query)),
-  ];
+  const [exactMatches, partialMatches] = await Promise.all([
+    findExactMatches(searchIndexes, query),
+    findPartialMatches(repositories, query),
+  ]);
+  const matches = [...exactMatches, ...partialMatches];
   const results = await loadRankedResults(searchIndexes, matches, query);
 
   // An unlisted word can still occur inside longer headwords, which do not explain it.
