@@ -11,6 +11,7 @@ import {
   openTab,
   openWord,
   swipeLeft,
+  scrollUntilVisible,
   tapButton,
   tapRadio,
   typeQuery,
@@ -66,11 +67,8 @@ test("5. opens a word from the root family of sana", async ({ page }) => {
   await launchApp(page);
   await openWord(page, "sana");
   await tapButton(page, /^Root family \(\d+ words\)/);
-  await getEntryRow(page, "sano").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(getEntryRow(page, "malsana")).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [0] });
+  await expect(getEntryRow(page, "sano")).toBeVisible();
+  await scrollUntilVisible(page, getEntryRow(page, "malsana"));
   await getEntryRow(page, "malsana").tap();
   await expect(getHeading(page, "malsana")).toBeVisible();
 });

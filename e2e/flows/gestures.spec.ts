@@ -7,6 +7,7 @@ import {
   getSearchField,
   launchApp,
   openTab,
+  scrollUntilVisible,
   swipeLeft,
   tapButton,
   typeQuery,
@@ -18,6 +19,12 @@ test("keeps church intact when typed key by key in Merged mode", async ({ page }
   await typeQuery(page, "church");
   await expect(getEntryRow(page, "preĝejo")).toBeVisible();
   await expect(getSearchField(page)).toHaveValue("church");
+});
+
+test("scrolls through all 100 results", async ({ page }) => {
+  await page.goto("/search?q=mal");
+  await scrollUntilVisible(page, page.getByText(/^Showing the first 100 matches/));
+  await expect(getButton(page, / match$/)).toHaveCount(100);
 });
 
 test("closes a sheet on a tap outside it", async ({ page }) => {

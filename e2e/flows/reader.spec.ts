@@ -6,6 +6,7 @@ import {
   getVisibleText,
   launchApp,
   openTab,
+  scrollUntilVisible,
   tapButton,
 } from "@/e2e/support/actions";
 import { expect, test } from "@/e2e/support/test";
@@ -45,11 +46,7 @@ test("looks up the next word while the sheet is open", async ({ page }) => {
 
 test("keeps the scroll position after opening an entry", async ({ page }) => {
   await readText(page, `${"La hundo kuras.\n\n".repeat(60)}Fine venis elefanto.`);
-  await getWord(page, "hundo").first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(getVisibleText(page, /^Tap any word/)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page, getVisibleText(page, /^Tap any word/));
   await getWord(page, "elefanto").tap();
   const expectedBox = await getWord(page, "elefanto").boundingBox();
 

@@ -1,9 +1,4 @@
-import {
-  addFavorites,
-  getTextField,
-  openTab,
-  tapPracticeButton,
-} from "@/e2e/support/actions";
+import { addFavorites, getTextField, openTab, tapPracticeButton } from "@/e2e/support/actions";
 import { failStorageWrites } from "@/e2e/support/faults";
 
 const READER_TEXT =

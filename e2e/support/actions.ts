@@ -102,6 +102,15 @@ export async function addCustomEntry(page, { headword, gloss, root, note }) {
   await expect(getHeading(page, "Custom entries")).toBeVisible();
 }
 
+/** Scrolls the middle of the screen down until `locator`, which may not exist yet, is in view. */
+export async function scrollUntilVisible(page, locator) {
+  await page.mouse.move(160, 280);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(locator).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+}
+
 /** Swipes with real touch events, which Playwright itself cannot send. */
 export async function swipeLeft(page, locator, distance = 240) {
   const { x, y, width, height } = await locator.boundingBox();

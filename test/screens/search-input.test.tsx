@@ -66,12 +66,12 @@ describe("typing", () => {
     expect(listShownHeadwords()).toEqual(["kato"]);
   });
 
-  test("re-renders a result row for new results and not for a keystroke", async () => {
+  test("re-renders a result row when its match changes and not for a keystroke", async () => {
     // Each render gives the row a new props object.
     const getRowProps = () => screen.getByLabelText(/^hundo, /).props;
-    await launchApp({ url: "/search?q=hun" });
+    await launchApp({ url: "/search?q=do" });
     const initialProps = getRowProps();
-    fireEvent.changeText(getSearchField(), "hund");
+    fireEvent.changeText(getSearchField(), "dog");
     await advanceTime(0);
     expect(getRowProps()).toBe(initialProps);
     await advanceTime();

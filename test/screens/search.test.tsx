@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { LIGHT_PALETTE } from "@/src/lib/theme/palettes";
 import { FONTS } from "@/src/lib/theme/typography";
 import { getEntryRef } from "@/test/fixtures/dictionary-source";
@@ -79,6 +79,9 @@ describe("results", () => {
     expect(screen.queryByText(/^Showing the first/)).toBeNull();
     await replaceFieldText(SEARCH_FIELD_LABEL, "zz");
     expect(listAnnouncements().at(-1)).toBe("100 results");
+    fireEvent.scroll(screen.getByLabelText(/^zzaa, /), {
+      nativeEvent: { contentOffset: { y: 7000 } },
+    });
     expect(screen.getByText(/^Showing the first 100 matches\./)).toBeOnTheScreen();
   });
 

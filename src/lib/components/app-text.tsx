@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/src/lib/theme/palettes";
 import { FONTS, TEXT_STYLES, type TextVariant } from "@/src/lib/theme/typography";
-import { usePalette } from "@/src/lib/theme/use-palette";
+import { useTextColorStyle } from "@/src/lib/theme/use-palette";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,16 +17,11 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
-  const palette = usePalette();
+  const colorStyle = useTextColorStyle(color);
   return (
     <Text
       {...props}
-      style={[
-        TEXT_STYLES[variant],
-        { color: palette[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[TEXT_STYLES[variant], colorStyle, isCentered && styles.centered, style]}
     />
   );
 }
@@ -37,7 +32,7 @@ export function SecondaryText(props: AppTextProps): ReactNode {
 
 /** Bold text inside another text, at that text's size. */
 export function StrongText({ children }: { children: ReactNode }): ReactNode {
-  return <Text style={[styles.strong, { color: usePalette().text }]}>{children}</Text>;
+  return <Text style={[styles.strong, useTextColorStyle("text")]}>{children}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Literata_400Regular } from "@expo-google-fonts/literata/400Regular";
 import { Literata_400Regular_Italic } from "@expo-google-fonts/literata/400Regular_Italic";
 import { Literata_600SemiBold } from "@expo-google-fonts/literata/600SemiBold";
+import { StyleSheet } from "react-native";
 
 /** Keyed by font family. Each weight is its own family, so no style sets `fontWeight`. */
 export const FONT_ASSETS = {
@@ -24,7 +25,7 @@ export const FONTS = {
 /** Literata's own line height. Less clips the circumflex of Ĥ. */
 export const SERIF_LINE_HEIGHT_RATIO = 1.48;
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: FONTS.serifBold, fontSize: 26, lineHeight: 38 },
   subtitle: { fontFamily: FONTS.serifBold, fontSize: 22, lineHeight: 32 },
   reading: { fontFamily: FONTS.serif, fontSize: 20, lineHeight: 40 },
@@ -38,7 +39,7 @@ export const TEXT_STYLES = {
   heading: { fontFamily: FONTS.sansBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONTS.sans, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: FONTS.sansBold, fontSize: 12, lineHeight: 16 },
-};
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 

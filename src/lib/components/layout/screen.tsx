@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -70,7 +70,10 @@ export const PAGE_SCROLL_PROPS = {
 } satisfies ScrollViewProps;
 
 /** Scrolling content with the page margins. */
-export function PageScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function PageScrollView({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       // Lets a hardware keyboard scroll a page that has no control.

@@ -2,18 +2,16 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PAGE_MARGIN } from "@/src/lib/theme/layout";
 import { TEXT_STYLES } from "@/src/lib/theme/typography";
-import { usePalette } from "@/src/lib/theme/use-palette";
 import { MorphemeText } from "./morpheme-text";
 
 const LEGEND_KINDS = ["prefix", "root", "suffix", "ending"] as const;
 const LEGEND_LABEL = "Legend: prefix dashed, root solid, suffix dotted, ending double underline";
 
 export function MorphemeLegend(): ReactNode {
-  const palette = usePalette();
   return (
     <View accessible role="group" aria-label={LEGEND_LABEL} style={styles.legend}>
       {LEGEND_KINDS.map((kind) => (
-        <MorphemeText key={kind} kind={kind} palette={palette} style={styles.label}>
+        <MorphemeText key={kind} kind={kind} style={styles.label}>
           {kind}
         </MorphemeText>
       ))}

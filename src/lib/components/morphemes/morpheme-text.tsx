@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, View, type TextProps } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import type { MorphemeKind } from "@/src/lib/esperanto/morpheme";
-import type { ColorName, Palette } from "@/src/lib/theme/palettes";
+import type { ColorName } from "@/src/lib/theme/palettes";
+import { usePalette, useTextColorStyle } from "@/src/lib/theme/use-palette";
 
 const COLOR_BY_KIND: Record<MorphemeKind, ColorName> = {
   prefix: "prefix",
@@ -15,12 +16,13 @@ const COLOR_BY_KIND: Record<MorphemeKind, ColorName> = {
 const UNDERLINE_HEIGHT = 4;
 
 // Android ignores textDecorationStyle and textDecorationColor, so underlines are drawn.
-function Underline({ kind, color }: { kind: MorphemeKind; color: string }): ReactNode {
+const Underline = memo(function Underline({ kind }: { kind: MorphemeKind }): ReactNode {
+  const color = usePalette()[COLOR_BY_KIND[kind]];
   if (kind === "other") return null;
-  if (kind === "root")
-    return <View style={[styles.underline, styles.solid, { borderColor: color }]} />;
-  if (kind === "ending")
-    return <View style={[styles.underline, styles.double, { borderColor: color }]} />;
+  if (kind === "root" || kind === "ending") {
+    const lineStyle = kind === "root" ? styles.solid : styles.double;
+    return <View style={[styles.underline, lineStyle, { borderColor: color }]} />;
+  }
   return (
     <View style={styles.underline}>
       <Svg width="100%" height={UNDERLINE_HEIGHT}>
@@ -36,24 +38,26 @@ function Underline({ kind, color }: { kind: MorphemeKind; color: string }): Reac
       </Svg>
     </View>
   );
-}
+});
 
 interface MorphemeTextProps extends TextProps {
   kind: MorphemeKind;
-  /** A prop, because a theme subscription per morpheme slows down long lists. */
-  palette: Palette;
 }
 
 /** Text in the color and with the underline of a morpheme kind. */
-export function MorphemeText({ kind, palette, style, ...textProps }: MorphemeTextProps): ReactNode {
-  const color = palette[COLOR_BY_KIND[kind]];
+export const MorphemeText = memo(function MorphemeText({
+  kind,
+  style,
+  ...textProps
+}: MorphemeTextProps): ReactNode {
+  const colorStyle = useTextColorStyle(COLOR_BY_KIND[kind]);
   return (
     <View style={styles.morpheme}>
-      <Text {...textProps} style={[style, { color }]} />
-      <Underline kind={kind} color={color} />
+      <Text {...textProps} style={[style, colorStyle]} />
+      <Underline kind={kind} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   morpheme: { maxWidth: "100%" },

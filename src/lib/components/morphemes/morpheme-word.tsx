@@ -1,11 +1,11 @@
 import clamp from "lodash/clamp";
+import memoize from "lodash/memoize";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { joinMorphemes, type MorphemePart } from "@/src/lib/esperanto/morpheme";
 import { useSettings } from "@/src/lib/stores/settings-store";
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from "@/src/lib/theme/layout";
 import { FONTS, SERIF_LINE_HEIGHT_RATIO, WORD_SIZES } from "@/src/lib/theme/typography";
-import { usePalette } from "@/src/lib/theme/use-palette";
 import { MorphemeText } from "./morpheme-text";
 import { estimateWordWidth, MORPHEME_GAP } from "./word-width";
 
@@ -28,38 +28,43 @@ function groupByWord(morphemes: readonly MorphemePart[]): MorphemePart[][] {
   return words;
 }
 
+const getFontStyle = memoize((fontSize: number) => {
+  const lineHeight = Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO);
+  return StyleSheet.create({ font: { fontFamily: FONTS.serifBold, fontSize, lineHeight } }).font;
+});
+
 /** An Esperanto word or phrase with colored morphemes. A screen reader reads it whole. */
 export function MorphemeWord(props: MorphemeWordProps): ReactNode {
   const { morphemes, fontSize = WORD_SIZES.row, role = "group" } = props;
-  const palette = usePalette();
   const hasColors = useSettings((settings) => settings.morphemeColors);
   const text = joinMorphemes(morphemes);
   const words = groupByWord(hasColors ? morphemes : [{ text, kind: "other" }]);
-  const textStyle = {
-    fontFamily: FONTS.serifBold,
-    fontSize,
-    lineHeight: Math.round(fontSize * SERIF_LINE_HEIGHT_RATIO),
-  };
   const lineStyle = [styles.line, props.isCentered && styles.centered];
   const accessibilityProps = role === "none" ? {} : { accessible: true, role, "aria-label": text };
 
+  function renderWord(word: readonly MorphemePart[]): ReactNode {
+    return word.map(({ kind, text: morphemeText }, index) => (
+      <MorphemeText
+        // Counting per kind lets a reused row keep the underlines of the word that it showed.
+        key={kind + word.slice(0, index).filter((part) => part.kind === kind).length}
+        kind={kind}
+        maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+        style={getFontStyle(fontSize)}
+      >
+        {morphemeText}
+      </MorphemeText>
+    ));
+  }
+
   return (
     <View {...accessibilityProps} style={lineStyle}>
-      {words.map((word, wordIndex) => (
-        <View key={wordIndex} style={lineStyle}>
-          {word.map((morpheme, index) => (
-            <MorphemeText
-              key={index}
-              kind={morpheme.kind}
-              palette={palette}
-              maxFontSizeMultiplier={props.maxFontSizeMultiplier}
-              style={textStyle}
-            >
-              {morpheme.text}
-            </MorphemeText>
+      {words.length === 1
+        ? words.map(renderWord)
+        : words.map((word, index) => (
+            <View key={index} style={lineStyle}>
+              {renderWord(word)}
+            </View>
           ))}
-        </View>
-      ))}
     </View>
   );
 }

@@ -7,6 +7,9 @@ import { usePalette } from "@/src/lib/theme/use-palette";
 import { findUnknownTokens, tokenizeBlock } from "./reader-lookup";
 import type { TextBlock, TextToken } from "./text-blocks";
 
+/** Lets the text paint before its words are looked up. */
+const MARK_DELAY_MS = 100;
+
 export interface WordSelection {
   blockStart: number;
   tokenIndex: number;
@@ -30,7 +33,10 @@ export const ReaderBlock = memo(function ReaderBlock({
   const { data: unknownIndexes } = useDatabaseQuery({
     key: ["unknownTokens", block.text],
     dependsOn: ["customEntries"],
-    load: () => findUnknownTokens(repositories, tokens),
+    async load() {
+      await new Promise((resolve) => setTimeout(resolve, MARK_DELAY_MS));
+      return findUnknownTokens(repositories, tokens);
+    },
   });
 
   function renderWord(token: TextToken, tokenIndex: number): ReactNode {

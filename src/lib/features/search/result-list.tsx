@@ -1,14 +1,17 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SecondaryText } from "@/src/lib/components/app-text";
 import { formatCount } from "@/src/lib/components/format-count";
 import { useAnnouncement } from "@/src/lib/components/hooks/use-announcement";
 import { useOpenEntry } from "@/src/lib/components/hooks/use-open-entry";
-import { GroupedList } from "@/src/lib/components/layout/grouped-list";
+import { RowGroup } from "@/src/lib/components/layout/card";
+import { PageScrollView } from "@/src/lib/components/layout/screen";
+import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import type { SearchResponse } from "@/src/lib/search/search-entries";
-import { MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
 import { parseQuery, type SearchRequest } from "@/src/lib/search/search-query";
+import { describeInflection, MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
 import { ResultRow } from "./result-row";
+import { useIncrementalRows } from "./use-incremental-rows";
 import { AnalysisCard } from "./word-card";
 
 export interface CompletedSearch {
@@ -16,36 +19,44 @@ export interface CompletedSearch {
   response: SearchResponse;
 }
 
-export function ResultList({
+export const ResultList = memo(function ResultList({
   request,
   response: { results, analysis },
 }: CompletedSearch): ReactNode {
   const openEntry = useOpenEntry(request.fieldText);
+  const { rowCount, scrollProps } = useIncrementalRows(`${request.mode} ${request.fieldText}`);
   const englishReading = parseQuery(request).readings.find(({ language }) => language === "en");
   useAnnouncement(formatCount(results.length, "result"));
 
-  const limitNotice = (
-    <SecondaryText isCentered style={styles.limitNotice}>
-      Showing the first {MAX_RESULT_COUNT} matches. Keep typing to narrow them down.
-    </SecondaryText>
-  );
   return (
-    <GroupedList
-      sections={[{ title: analysis ? "Found inside" : undefined, items: results }]}
-      getItemKey={({ entry }) => entry.entryRef}
-      renderItem={(result) => (
-        <ResultRow
-          result={result}
-          englishSpelling={englishReading?.spelling ?? ""}
-          onOpen={openEntry}
-        />
+    <PageScrollView {...scrollProps}>
+      {analysis && <AnalysisCard analysis={analysis} />}
+      {analysis && <SectionHeading title="Found inside" />}
+      <RowGroup>
+        {results.slice(0, rowCount).map((result, index) => (
+          // With the index as its key, the next search updates a row instead of mounting one.
+          <ResultRow
+            key={index}
+            entry={result.entry}
+            senseIndex={result.senseIndex}
+            matchedText={
+              result.senseIndex === null
+                ? ""
+                : (result.inflection?.lemma ?? englishReading?.spelling ?? "")
+            }
+            reason={describeInflection(result)}
+            onOpen={openEntry}
+          />
+        ))}
+      </RowGroup>
+      {Math.min(results.length, rowCount) === MAX_RESULT_COUNT && (
+        <SecondaryText isCentered style={styles.limitNotice}>
+          Showing the first {MAX_RESULT_COUNT} matches. Keep typing to narrow them down.
+        </SecondaryText>
       )}
-      header={analysis && <AnalysisCard analysis={analysis} />}
-      footer={results.length === MAX_RESULT_COUNT ? limitNotice : null}
-      scrollResetKey={`${request.mode} ${request.fieldText}`}
-    />
+    </PageScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   limitNotice: { paddingTop: 16 },

@@ -1,9 +1,7 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StrongText } from "@/src/lib/components/app-text";
 import { Badge } from "@/src/lib/components/badge";
-import { EntryRow } from "@/src/lib/components/entries/entry-row";
-import type { OpenEntry } from "@/src/lib/components/hooks/use-open-entry";
-import { describeInflection, type SearchResult } from "@/src/lib/search/search-result";
+import { EntryRow, type EntryRowProps } from "@/src/lib/components/entries/entry-row";
 
 /** A longer lead-in would push the match out of the one-line gloss. */
 const MAX_LEAD_IN_LENGTH = 20;
@@ -30,28 +28,36 @@ function MatchedGloss({ senses, senseIndex, matchedText }: MatchedGlossProps): R
   );
 }
 
-interface ResultRowProps {
-  result: SearchResult;
-  /** The lowercase text that the English side searched for. */
-  englishSpelling: string;
-  onOpen: OpenEntry;
+const ESPERANTO_BADGE = <Badge label="EO" />;
+const ENGLISH_BADGE = <Badge label="EN" tone="neutral" />;
+
+interface ResultRowProps extends Pick<EntryRowProps, "entry" | "reason" | "onOpen"> {
+  /** The index of the matched gloss, or null when the headword matched. */
+  senseIndex: number | null;
+  /** The lowercase text to set in bold within that gloss. */
+  matchedText: string;
 }
 
-export function ResultRow({ result, englishSpelling, onOpen }: ResultRowProps): ReactNode {
-  const { entry, senseIndex, inflection } = result;
-  const rowProps = { entry, onOpen, reason: describeInflection(result) };
+export const ResultRow = memo(function ResultRow({
+  senseIndex,
+  matchedText,
+  ...rowProps
+}: ResultRowProps): ReactNode {
   if (senseIndex === null) {
-    return (
-      <EntryRow {...rowProps} trailing={<Badge label="EO" />} trailingLabel="Esperanto match" />
-    );
+    return <EntryRow {...rowProps} trailing={ESPERANTO_BADGE} trailingLabel="Esperanto match" />;
   }
-  const matchedText = inflection?.lemma ?? englishSpelling;
   return (
     <EntryRow
       {...rowProps}
-      gloss={<MatchedGloss senses={entry.en} senseIndex={senseIndex} matchedText={matchedText} />}
-      trailing={<Badge label="EN" tone="neutral" />}
+      gloss={
+        <MatchedGloss
+          senses={rowProps.entry.en}
+          senseIndex={senseIndex}
+          matchedText={matchedText}
+        />
+      }
+      trailing={ENGLISH_BADGE}
       trailingLabel="English match"
     />
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import type { Adapters } from "@/src/lib/platform/adapters";
 import { AdaptersContext } from "@/src/lib/platform/adapters-context";
+import { ResolvedThemeProvider } from "@/src/lib/theme/use-palette";
 
 interface PlatformProvidersProps {
   adapters: Adapters;
@@ -13,7 +14,9 @@ export function PlatformProviders({ adapters, children }: PlatformProvidersProps
   return (
     <AdaptersContext value={adapters}>
       {/* Preloading can flash the iOS keyboard at launch (keyboard-controller#1077). */}
-      <KeyboardProvider preload={false}>{children}</KeyboardProvider>
+      <KeyboardProvider preload={false}>
+        <ResolvedThemeProvider>{children}</ResolvedThemeProvider>
+      </KeyboardProvider>
     </AdaptersContext>
   );
 }
