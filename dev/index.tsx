@@ -9,6 +9,11 @@ import "./preview.css";
 // As on a phone, an inactive tab then leaves the focus order.
 enableScreens();
 
+// Without an inline icon, the browser requests /favicon.ico on every navigation, also offline.
+document.head.append(
+  Object.assign(document.createElement("link"), { rel: "icon", href: "data:," }),
+);
+
 function PreviewApplication(): ReactNode {
   return <Application adapters={previewAdapters} />;
 }

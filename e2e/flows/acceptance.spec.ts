@@ -139,7 +139,7 @@ test("11. works offline, and no request leaves the app's origin", async ({
   context.on("request", (request) => requestOrigins.add(new URL(request.url()).origin));
   // The preview's origin stands in for the app package, so it is reachable during the launch.
   await launchApp(page);
-  await page.waitForLoadState("networkidle");
+  await page.evaluate(() => document.fonts.ready);
   await context.setOffline(true);
 
   await openWord(page, "hundo");

@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Literata_400Regular } from "@expo-google-fonts/literata/400Regular";
 import { Literata_400Regular_Italic } from "@expo-google-fonts/literata/400Regular_Italic";
 import { Literata_600SemiBold } from "@expo-google-fonts/literata/600SemiBold";
+import MaterialDesignIcons from "@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf";
 import { StyleSheet } from "react-native";
 
 /** Keyed by font family. Each weight is its own family, so no style sets `fontWeight`. */
@@ -12,6 +13,8 @@ export const FONT_ASSETS = {
   Literata_400Regular,
   Literata_400Regular_Italic,
   Literata_600SemiBold,
+  // The icon library would load its font after the first frame, which would have no icons.
+  MaterialDesignIcons,
 };
 
 export const FONTS = {

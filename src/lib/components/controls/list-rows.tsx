@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 12,
   },
-  wrappingText: { flexShrink: 1 },
+  wrappingText: { maxWidth: "100%" },
 });

@@ -161,7 +161,7 @@ export function WordLookupView(props: WordLookupViewProps): ReactNode {
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingHorizontal: PAGE_MARGIN },
   // The right margin leaves room for the sheet's close button.
-  titleLine: { flexDirection: "row", alignItems: "center", marginRight: 36, marginBottom: 2 },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", marginRight: 36, marginBottom: 2 },
   word: { flex: 1 },
   button: { marginTop: 8 },
   heading: { paddingHorizontal: PAGE_MARGIN - 4 },

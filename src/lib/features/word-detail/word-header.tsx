@@ -14,7 +14,7 @@ function Syllables({ words }: Pick<Pronunciation, "words">): ReactNode {
     .map(({ text, isStressed }) => (isStressed ? `stressed ${text}` : text))
     .join(", ");
   return (
-    <SecondaryText role="group" aria-label={`Syllables: ${label}`}>
+    <SecondaryText role="group" aria-label={`Syllables: ${label}`} style={styles.fact}>
       {words.map((syllables, wordIndex) => (
         <Fragment key={wordIndex}>
           {wordIndex > 0 && " "}
@@ -40,7 +40,11 @@ export function WordHeader({ entry }: { entry: Entry }): ReactNode {
           {isAffixHeadword(entry.eo) ? "affix" : PART_OF_SPEECH_LABELS[entry.pos].name}
         </SecondaryText>
         {pronunciation && <Syllables words={pronunciation.words} />}
-        {pronunciation && <SecondaryText aria-hidden>/{pronunciation.ipa}/</SecondaryText>}
+        {pronunciation && (
+          <SecondaryText aria-hidden style={styles.fact}>
+            /{pronunciation.ipa}/
+          </SecondaryText>
+        )}
         {entry.isCustom ? <Badge label="custom" /> : entry.isCommon && <Badge label="common" />}
       </View>
     </View>
@@ -49,5 +53,6 @@ export function WordHeader({ entry }: { entry: Entry }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingHorizontal: 4, paddingBottom: 16 },
+  fact: { maxWidth: "100%" },
   facts: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12, rowGap: 4 },
 });

@@ -7,7 +7,7 @@ import type { CsvTable } from "@/src/lib/features/backup/csv/csv-table";
 import type { CsvImportPlan } from "@/src/lib/features/backup/csv/plan-csv-import";
 import type { PreviewContent, PreviewRow } from "./preview-content";
 
-/** Text that failed validation has any length. This much identifies it. */
+/** Text that failed validation can be very long. This much identifies it. */
 const MAX_EXCERPT_LENGTH = 120;
 
 function createExcerpt(cells: readonly string[]): string {
