@@ -4,6 +4,7 @@ import { FONTS } from "@/src/lib/theme/typography";
 import { getEntryRef } from "@/test/fixtures/dictionary-source";
 import {
   doubleTapControl,
+  advanceTime,
   launchApp,
   listAlerts,
   listAnnouncements,
@@ -78,10 +79,11 @@ describe("results", () => {
     await launchWithQuery("zza", { customEntries });
     expect(screen.queryByText(/^Showing the first/)).toBeNull();
     await replaceFieldText(SEARCH_FIELD_LABEL, "zz");
-    expect(listAnnouncements().at(-1)).toBe("100 results");
+    expect(listAnnouncements().at(-1)).toBe("25 or more results");
     fireEvent.scroll(screen.getByLabelText(/^zzaa, /), {
       nativeEvent: { contentOffset: { y: 7000 } },
     });
+    await advanceTime();
     expect(screen.getByText(/^Showing the first 100 matches\./)).toBeOnTheScreen();
   });
 

@@ -3,7 +3,7 @@ import { TIERS } from "@/src/lib/database/search-index/partial-query";
 import { findExactMatches } from "./exact-matches";
 import { findPartialMatches } from "./partial-matches";
 import { parseQuery, type SearchRequest } from "./search-query";
-import { loadRankedResults, type SearchResult } from "./search-result";
+import { loadRankedResults, MAX_RESULT_COUNT, type SearchResult } from "./search-result";
 import { suggestSpellings } from "./suggestions";
 import { analyzeWord, type WordAnalysis } from "./word-analysis";
 
@@ -18,10 +18,11 @@ export interface SearchResponse extends WordLookup {
   suggestions: string[];
 }
 
-/** Searches dictionary and custom entries in all tiers. */
+/** Searches dictionary and custom entries in all tiers. A lower limit gives the same first results. */
 export async function searchEntries(
   repositories: Repositories,
   request: SearchRequest,
+  resultLimit = MAX_RESULT_COUNT,
 ): Promise<SearchResponse> {
   const query = parseQuery(request);
   if (query.readings.length === 0) return { results: [], analysis: null, suggestions: [] };
@@ -29,10 +30,10 @@ export async function searchEntries(
   const searchIndexes = listSearchIndexes(repositories);
   const [exactMatches, partialMatches] = await Promise.all([
     findExactMatches(searchIndexes, query),
-    findPartialMatches(repositories, query),
+    findPartialMatches(repositories, query, resultLimit),
   ]);
   const matches = [...exactMatches, ...partialMatches];
-  const results = await loadRankedResults(searchIndexes, matches, query);
+  const results = (await loadRankedResults(searchIndexes, matches, query)).slice(0, resultLimit);
 
   // An unlisted word can still occur inside longer headwords, which do not explain it.
   const isUnlisted = results.every(({ tier }) => tier === TIERS.substring);

@@ -5,6 +5,8 @@ import type { LemmaCandidate } from "@/src/lib/esperanto/inflection";
 import type { SearchQuery } from "./search-query";
 
 export const MAX_RESULT_COUNT = 100;
+/** Fills the screen of a tablet. A keystroke loads this many results, and scrolling the rest. */
+export const FIRST_PAGE_RESULT_COUNT = 25;
 
 /** A hit whose entry is not loaded yet. */
 export interface Match {
@@ -41,7 +43,7 @@ function compareTrueFirst(first: boolean, second: boolean): number {
   return Number(second) - Number(first);
 }
 
-/** Returns the best result of each matched entry, best first and at most `MAX_RESULT_COUNT`. */
+/** Returns the best result of each matched entry, best first. */
 export async function loadRankedResults(
   searchIndexes: readonly SearchIndex[],
   matches: readonly Match[],
@@ -64,7 +66,7 @@ export async function loadRankedResults(
     const { entryRef } = result.entry;
     if (!resultByEntryRef.has(entryRef)) resultByEntryRef.set(entryRef, result);
   }
-  return [...resultByEntryRef.values()].slice(0, MAX_RESULT_COUNT);
+  return [...resultByEntryRef.values()];
 }
 
 /** Returns a text such as "past tense of manĝi", or undefined for a literal match. */

@@ -7,40 +7,54 @@ export const SELECTIVE_KEY_LENGTH = 4;
 
 type CandidateSource = "keys" | "words" | "trigrams";
 
-/** Builds the SELECT of one filter's candidates. The tier of a false candidate is NULL. */
-function buildLookup(filter: TermFilter, filterIndex: number, source: CandidateSource): string {
+/** SQL expressions over the candidates of one filter. */
+interface Lookup {
+  /** NULL for a false candidate. */
+  tier: string;
+  isPreferred: string;
+  /** Builds the SELECT, with the given expressions as its tier and preference. */
+  buildSelect(tier: string | number, isPreferred: string | number): string;
+}
+
+function createLookup(filter: TermFilter, filterIndex: number, source: CandidateSource): Lookup {
+  const { language, preference, requiresSpelling } = filter;
   const key = `$key${filterIndex}`;
-  const isWordStart = `senseIndex IS NOT NULL AND instr(key, ' ' || ${key})`;
-  const tier = `CASE instr(key, ${key}) WHEN 0 THEN NULL WHEN 1 THEN ${TIERS.prefix}
-    ELSE iif(${isWordStart}, ${TIERS.wordStart}, ${TIERS.substring}) END`;
+  const innerTier =
+    language === "en"
+      ? `iif(instr(key, ' ' || ${key}), ${TIERS.wordStart}, ${TIERS.substring})`
+      : TIERS.substring;
   const isSpelled = `CASE instr(coalesce(spelling, key), $spelling${filterIndex})
     WHEN 0 THEN 0 WHEN 1 THEN 1 ELSE instr(key, ${key}) > 1 END`;
-  const isPreferred = { all: "1", none: "0", spelled: isSpelled, verbs: "isVerb" }[
-    filter.preference
-  ];
-
-  const columns = `${tier} AS tier, ${isPreferred} AS isPreferred, entryId, senseIndex`;
-  const table = `${filter.language}_${source}`;
-  const lookup =
+  const table = `${language}_${source}`;
+  const candidates =
     source === "keys"
-      ? `SELECT id AS termId, ${columns} FROM term
-        WHERE ${LANGUAGE_CONDITIONS[filter.language]} AND ${getPrefixCondition("key", key)}`
-      : `SELECT ${table}.rowid AS termId, ${columns} FROM ${table}
-        CROSS JOIN term ON term.id = ${table}.rowid WHERE ${table} MATCH $${source}${filterIndex}`;
-  return filter.requiresSpelling ? `${lookup} AND ${isSpelled}` : lookup;
+      ? `id AS termId FROM term
+        WHERE ${LANGUAGE_CONDITIONS[language]} AND ${getPrefixCondition("key", key)}`
+      : `${table}.rowid AS termId FROM ${table} CROSS JOIN term ON term.id = ${table}.rowid
+        WHERE ${table} MATCH $${source}${filterIndex}`;
+  return {
+    tier: `CASE instr(key, ${key}) WHEN 0 THEN NULL WHEN 1 THEN ${TIERS.prefix} ELSE ${innerTier} END`,
+    isPreferred: { all: "1", none: "0", spelled: isSpelled, verbs: "isVerb" }[preference],
+    buildSelect: (tier, isPreferred) =>
+      `SELECT ${tier} AS tier, ${isPreferred} AS isPreferred, entryId, senseIndex, ${candidates}
+        ${requiresSpelling ? `AND ${isSpelled}` : ""}`,
+  };
 }
 
 /** Lists one step for the prefix matches and one for all others. Each sorts all its matches. */
 function listSortingSteps({ filters, lastTier }: PartialQuery): string[] {
-  function buildStep(source: CandidateSource, condition: string): string {
-    const lookups = filters.map(
-      (filter, index) => `${buildLookup(filter, index, source)} ${condition}`,
-    );
-    return `${lookups.join(" UNION ALL ")} ORDER BY tier, isPreferred DESC, termId`;
-  }
-  const prefixStep = buildStep("keys", "");
-  if (lastTier === TIERS.prefix) return [prefixStep];
-  return [prefixStep, buildStep("trigrams", `AND tier > ${TIERS.prefix}`)];
+  const prefixSelects = filters.map((filter, index) => {
+    const lookup = createLookup(filter, index, "keys");
+    return lookup.buildSelect(TIERS.prefix, lookup.isPreferred);
+  });
+  const innerSelects = filters.map((filter, index) => {
+    const lookup = createLookup(filter, index, "trigrams");
+    return `${lookup.buildSelect(lookup.tier, lookup.isPreferred)} AND instr(key, $key${index}) > 1`;
+  });
+  const steps = lastTier === TIERS.prefix ? [prefixSelects] : [prefixSelects, innerSelects];
+  return steps.map(
+    (selects) => `${selects.join(" UNION ALL ")} ORDER BY tier, isPreferred DESC, termId`,
+  );
 }
 
 function canMatch(
@@ -61,12 +75,12 @@ function listStreamingSteps({ filters, lastTier }: PartialQuery): string[] {
     if (tier > lastTier) break;
     const source = tier === TIERS.substring ? "trigrams" : "words";
     for (const isPreferred of [true, false]) {
-      const condition = `AND tier = ${tier} AND isPreferred = ${Number(isPreferred)}`;
-      const lookups = filters.flatMap((filter, index) =>
-        canMatch(filter, tier, isPreferred)
-          ? [`${buildLookup(filter, index, source)} ${condition}`]
-          : [],
-      );
+      const lookups = filters.flatMap((filter, index) => {
+        if (!canMatch(filter, tier, isPreferred)) return [];
+        const lookup = createLookup(filter, index, source);
+        return `${lookup.buildSelect(tier, Number(isPreferred))}
+          AND ${lookup.isPreferred} = ${Number(isPreferred)} AND ${lookup.tier} = ${tier}`;
+      });
       if (lookups.length > 0) steps.push(`${lookups.join(" UNION ALL ")} ORDER BY termId`);
     }
   }

@@ -9,13 +9,14 @@ import { Sheet } from "@/src/lib/components/overlays/sheet";
 import { RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { ReaderBlock, type WordSelection } from "./reader-block";
-import { splitIntoBlocks } from "./text-blocks";
+import { FIRST_SCREEN_TEXT_LENGTH, splitIntoBlocks } from "./text-blocks";
 import { WordLookupView } from "./word-lookup-view";
 
 export function ReadingView({ text }: { text: string }): ReactNode {
   const backgroundColor = usePalette().surface;
   const { openScreen } = useScreenNavigation();
-  const blocks = useMemo(() => splitIntoBlocks(text), [text]);
+  const [endOffset, setEndOffset] = useState(FIRST_SCREEN_TEXT_LENGTH);
+  const blocks = useMemo(() => splitIntoBlocks(text, endOffset), [text, endOffset]);
   // The selection outlasts the sheet, so the highlight marks where the reader left off.
   const [selection, setSelection] = useState<WordSelection | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,6 +32,8 @@ export function ReadingView({ text }: { text: string }): ReactNode {
       <FlashList
         {...PAGE_SCROLL_PROPS}
         data={blocks}
+        onEndReached={() => setEndOffset(text.length)}
+        onEndReachedThreshold={1}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item: block }) => (
           <View style={{ backgroundColor }}>

@@ -27,13 +27,20 @@ const BLOCK = new RegExp(
   "gmu",
 );
 
-export function splitIntoBlocks(text: string): TextBlock[] {
+/** Only this much is split before the first paint. */
+export const FIRST_SCREEN_TEXT_LENGTH = 1500;
+
+/** Splits `text`, up to and including the block that reaches `endOffset`. */
+export function splitIntoBlocks(text: string, endOffset = text.length): TextBlock[] {
+  const blocks: TextBlock[] = [];
   let previousEnd = 0;
-  return [...text.matchAll(BLOCK)].map((match) => {
+  for (const match of text.matchAll(BLOCK)) {
     const startsParagraph = previousEnd > 0 && /\n\s*\n/.test(text.slice(previousEnd, match.index));
+    blocks.push({ start: match.index, text: match[0], startsParagraph });
     previousEnd = match.index + match[0].length;
-    return { start: match.index, text: match[0], startsParagraph };
-  });
+    if (previousEnd >= endOffset) break;
+  }
+  return blocks;
 }
 
 // A word may hold soft hyphens, and may end with the apostrophe of elision: "l'", "kor'".

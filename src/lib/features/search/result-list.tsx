@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SecondaryText } from "@/src/lib/components/app-text";
 import { formatCount } from "@/src/lib/components/format-count";
@@ -9,7 +9,11 @@ import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import type { SearchResponse } from "@/src/lib/search/search-entries";
 import { parseQuery, type SearchRequest } from "@/src/lib/search/search-query";
-import { describeInflection, MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
+import {
+  describeInflection,
+  FIRST_PAGE_RESULT_COUNT,
+  MAX_RESULT_COUNT,
+} from "@/src/lib/search/search-result";
 import { ResultRow } from "./result-row";
 import { useIncrementalRows } from "./use-incremental-rows";
 import { AnalysisCard } from "./word-card";
@@ -19,14 +23,31 @@ export interface CompletedSearch {
   response: SearchResponse;
 }
 
+interface ResultListProps extends CompletedSearch {
+  /** Asks for the results of `request` after the first page. */
+  onScrollStart: (request: SearchRequest) => void;
+}
+
+function describeResultCount(resultCount: number): string {
+  return resultCount < FIRST_PAGE_RESULT_COUNT
+    ? formatCount(resultCount, "result")
+    : `${FIRST_PAGE_RESULT_COUNT} or more results`;
+}
+
 export const ResultList = memo(function ResultList({
   request,
   response: { results, analysis },
-}: CompletedSearch): ReactNode {
+  onScrollStart,
+}: ResultListProps): ReactNode {
   const openEntry = useOpenEntry(request.fieldText);
-  const { rowCount, scrollProps } = useIncrementalRows(`${request.mode} ${request.fieldText}`);
+  const { rowCount, hasScrolled, scrollProps } = useIncrementalRows(
+    `${request.mode} ${request.fieldText}`,
+  );
   const englishReading = parseQuery(request).readings.find(({ language }) => language === "en");
-  useAnnouncement(formatCount(results.length, "result"));
+  useAnnouncement(describeResultCount(results.length), request.fieldText);
+  useEffect(() => {
+    if (hasScrolled) onScrollStart(request);
+  }, [hasScrolled, onScrollStart, request]);
 
   return (
     <PageScrollView {...scrollProps}>

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import isEqual from "lodash/isEqual";
+import { useState, type ReactNode } from "react";
 import { IconButton } from "@/src/lib/components/controls/icon-button";
 import { QueryView } from "@/src/lib/components/feedback/query-view";
 import { useScreenNavigation } from "@/src/lib/components/hooks/use-screen-navigation";
@@ -6,6 +7,8 @@ import { TabScreen } from "@/src/lib/components/layout/tab-screen";
 import { MorphemeWord } from "@/src/lib/components/morphemes/morpheme-word";
 import type { MorphemePart } from "@/src/lib/esperanto/morpheme";
 import { searchEntries } from "@/src/lib/search/search-entries";
+import type { SearchRequest } from "@/src/lib/search/search-query";
+import { FIRST_PAGE_RESULT_COUNT, MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
 import { useDatabaseQuery } from "@/src/lib/stores/repositories-context";
 import { useSearchMode, useSearchStore } from "@/src/lib/stores/search-store";
 import { useSettings } from "@/src/lib/stores/settings-store";
@@ -22,19 +25,22 @@ const APP_NAME_MORPHEMES: readonly MorphemePart[] = [
 ];
 
 function SearchContent(): ReactNode {
-  const request = {
-    ...useSearchStore((state) => state.debouncedInput),
-    mode: useSearchMode(),
-    conversion: useSettings((settings) => settings.conversion),
-  };
+  const input = useSearchStore((state) => state.debouncedInput);
+  const mode = useSearchMode();
+  const conversion = useSettings((settings) => settings.conversion);
+  const request = { ...input, mode, conversion };
+  const [scrolledRequest, setScrolledRequest] = useState<SearchRequest | null>(null);
+  const resultLimit = isEqual(request, scrolledRequest)
+    ? MAX_RESULT_COUNT
+    : FIRST_PAGE_RESULT_COUNT;
   // Replies are stored by key, so a late reply never replaces a newer one.
   const query = useDatabaseQuery({
-    key: ["search", request],
+    key: ["search", request, resultLimit],
     dependsOn: ["customEntries"],
     keepsPreviousData: true,
     load: async (repositories) => ({
       request,
-      response: await searchEntries(repositories, request),
+      response: await searchEntries(repositories, request, resultLimit),
     }),
   });
   return (
@@ -42,7 +48,7 @@ function SearchContent(): ReactNode {
       {(search) => {
         if (search.request.fieldText.trim() === "") return <SearchHome />;
         return search.response.results.length > 0 ? (
-          <ResultList {...search} />
+          <ResultList {...search} onScrollStart={setScrolledRequest} />
         ) : (
           <NoMatches {...search} />
         );

@@ -10,6 +10,7 @@ const ROW_BATCH_SIZE = 20;
 
 interface IncrementalRows {
   rowCount: number;
+  hasScrolled: boolean;
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
 }
 
@@ -38,6 +39,7 @@ export function useIncrementalRows(resetKey: string): IncrementalRows {
 
   return {
     rowCount: Math.ceil((height - BARS_HEIGHT) / rowHeight) + batchCount * ROW_BATCH_SIZE,
+    hasScrolled: batchCount > 0,
     scrollProps: { ref, onScroll, scrollEventThrottle: 50 },
   };
 }
