@@ -5,6 +5,7 @@ import {
   getEntryRows,
   getHeading,
   getSearchField,
+  getTextField,
   launchApp,
   openTab,
   scrollUntilVisible,
@@ -30,9 +31,36 @@ test("scrolls through all 100 results", async ({ page }) => {
 test("closes a sheet on a tap outside it", async ({ page }) => {
   await page.goto("/settings");
   await tapButton(page, "Theme, System");
-  await page.getByRole("radio", { name: "Dark" }).tap({ trial: true });
   await tapButton(page, "Close");
   await expect(getButton(page, "Theme, System")).toBeVisible();
+});
+
+/** Taps `button` twice, and stops the clock so that the second tap comes as `title` appears. */
+async function doubleTapButton(page, button, title) {
+  const { x, y } = await button.boundingBox();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(async () => {
+    await page.clock.runFor(16);
+    await expect(getHeading(page, title)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.runFor(2000);
+}
+
+test("keeps a sheet open after a double tap on its row", async ({ page }) => {
+  await page.clock.install();
+  await page.goto("/settings");
+  await doubleTapButton(page, getButton(page, "Theme, System"), "Theme");
+  await expect(getHeading(page, "Theme")).toBeInViewport();
+});
+
+test("keeps a dialog open after a double tap on its button", async ({ page }) => {
+  await page.clock.install();
+  await page.goto("/editor");
+  await getTextField(page, "Esperanto word").fill("memeo");
+  await doubleTapButton(page, getButton(page, "Cancel"), "Discard changes?");
+  await expect(getHeading(page, "Discard changes?")).toBeInViewport();
 });
 
 for (const tabName of ["Favorites", "History"]) {

@@ -34,8 +34,15 @@ export function getEntryRows(page) {
   });
 }
 
+/** Lets a sheet finish opening first. Playwright would scroll it into view, which no user can. */
+async function tapControl(page, control) {
+  await control.waitFor();
+  await expect(page.locator("[role=dialog][aria-busy=true]")).toHaveCount(0);
+  await control.tap();
+}
+
 export function tapButton(page, name) {
-  return getButton(page, name).tap();
+  return tapControl(page, getButton(page, name));
 }
 
 export async function tapPracticeButton(page, name) {
@@ -44,7 +51,7 @@ export async function tapPracticeButton(page, name) {
 }
 
 export function tapRadio(page, name) {
-  return page.getByRole("radio", { name, exact: true }).tap();
+  return tapControl(page, page.getByRole("radio", { name, exact: true }));
 }
 
 export function openTab(page, name) {
@@ -83,7 +90,7 @@ export async function addFavorites(page, headwords) {
 export async function searchRootPicker(page, text) {
   await tapButton(page, "Root family, None");
   const field = page.getByRole("searchbox", { name: "Search roots" });
-  await field.tap();
+  await tapControl(page, field);
   await field.fill(text);
 }
 

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
 /** The longest gap between the taps of a double tap on Android. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Wraps `action` so that a call is ignored while one runs, or as the second of a double tap. */
 export function useExclusiveAction<Arguments extends unknown[]>(

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/src/lib/components/app-text";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/src/lib/components/hooks/use-exclusive-action";
 import { PAGE_MARGIN, RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { Overlay, type OverlayProps } from "./overlay";
@@ -12,8 +13,14 @@ const ENTERING_ANIMATION = FadeIn.duration(120);
 export function ModalDialog({ title, onClose, children }: OverlayProps): ReactNode {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} isOpening={isOpening} onClose={onClose}>
       <Animated.View
         entering={ENTERING_ANIMATION}
         style={[

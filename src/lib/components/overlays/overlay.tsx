@@ -1,6 +1,7 @@
 import { Portal } from "@rn-primitives/portal";
 import { useEffect, useId, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { Snackbar } from "@/src/lib/components/feedback/snackbar";
@@ -16,6 +17,15 @@ export function useHasOverlay(): boolean {
   return useOverlayStore(({ openCount }) => openCount > 0);
 }
 
+function TouchBlocker(): ReactNode {
+  // On Android, a transparent view without a gesture passes touches to the gestures below it.
+  return (
+    <GestureDetector gesture={Gesture.Tap().runOnJS(true)}>
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
 export interface OverlayProps {
   /** Also the name that a screen reader announces. */
   title: string;
@@ -26,9 +36,11 @@ export interface OverlayProps {
 
 /**
  * A modal layer above all screens, open while it is mounted. Its children render in the portal
- * host, so they cannot use the navigation hooks of the screen that opens it.
+ * host, so they cannot use the navigation hooks of the screen that opens it. While
+ * `isOpening`, it ignores touches, so the second tap of a double tap neither closes nor answers it.
  */
-export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+export function Overlay(props: OverlayProps & { isOpening: boolean }): ReactNode {
+  const { title, isOpening, onClose, children } = props;
   const portalName = useId();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
@@ -55,10 +67,12 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
         aria-modal
         accessibilityViewIsModal
         aria-label={title}
+        aria-busy={isOpening}
         onAccessibilityEscape={onClose}
         style={styles.layer}
       >
         {children}
+        {isOpening && <TouchBlocker />}
         <Snackbar style={{ top: insets.top + 8 }} />
       </View>
     </Portal>

@@ -1,15 +1,17 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/src/lib/components/app-text";
 import { IconButton } from "@/src/lib/components/controls/icon-button";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/src/lib/components/hooks/use-exclusive-action";
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, PAGE_MARGIN, RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { Overlay, type OverlayProps } from "./overlay";
@@ -51,11 +53,13 @@ interface SheetProps extends OverlayProps {
 export function Sheet({ title, variant = "picker", onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
+  const [isOpening, setIsOpening] = useState(true);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: DOUBLE_TAP_TIMEOUT_MS });
   const isFullHeight = variant === "search";
   const isInspector = variant === "inspector";
   const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} isOpening={isOpening} onClose={onClose}>
       <BottomSheet
         // The default merges the whole sheet into one accessibility element.
         accessible={false}
@@ -65,6 +69,8 @@ export function Sheet({ title, variant = "picker", onClose, children }: SheetPro
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={insets.top + MIN_TOUCH_TARGET}
+        animationConfigs={animationConfigs}
+        onChange={() => setIsOpening(false)}
         onClose={onClose}
         backdropComponent={isInspector ? undefined : SheetBackdrop}
         backgroundComponent={SheetBackground}
