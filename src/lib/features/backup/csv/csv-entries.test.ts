@@ -42,10 +42,13 @@ test.each([
 test.each([
   ["kuko;cake, pie", { eo: "kuko", en: ["cake, pie"] }],
   ["kuko,cake; pie", { eo: "kuko", en: ["cake", "pie"] }],
+  ["kuko\tcake, pie", { eo: "kuko", en: ["cake, pie"] }],
   ["vorto,word", { eo: "vorto", en: ["word"] }],
   ["substantivo,noun", { eo: "substantivo", en: ["noun"] }],
   ["kuko,cake,from Linux club", { en: ["cake"], note: "from Linux club" }],
   ["kuko,cake,cafe\u0301\u00a0talk", { note: "café talk" }],
+  ["estro,boss,,ĉef,Formal", { rootId: getRootId("ĉef"), note: "Formal" }],
+  ["eo,en,Type,Part of speech\nkuko,cake,food,other", { pos: "other" }],
   ["eo,en,root\nestro,boss,Cxef-", { rootId: getRootId("ĉef") }],
 ])("reads %j as %j", async (text, expectedEntry) => {
   expect((await readText(text)).entries).toMatchObject([expectedEntry]);

@@ -6,7 +6,7 @@ import { convertXPairs } from "@/src/lib/esperanto/conversion";
 import { cleanText } from "@/src/lib/esperanto/normalization";
 import { inferPartOfSpeech } from "@/src/lib/esperanto/part-of-speech-inference";
 import { CSV_FIELDS, type CsvField } from "./csv-cells";
-import { findField, findPartOfSpeech } from "./csv-names";
+import { findField, findPartOfSpeech, isFieldTitle } from "./csv-names";
 import type { CsvRow } from "./csv-rows";
 
 export interface CsvLayout {
@@ -16,13 +16,17 @@ export interface CsvLayout {
 }
 
 /** Fields that may have several columns, such as "Meaning 1" and "Meaning 2". */
-const REPEATABLE_FIELDS: readonly (CsvField | undefined)[] = ["en", "note"];
+const REPEATABLE_FIELDS: readonly CsvField[] = ["en", "note"];
 
 function listHeaderFields({ cells }: CsvRow): CsvLayout["fields"] {
   const fields = cells.map(findField);
-  return fields.map((field, index) =>
-    REPEATABLE_FIELDS.includes(field) || fields.indexOf(field) === index ? field : undefined,
-  );
+  return fields.map((field, index) => {
+    if (!field || REPEATABLE_FIELDS.includes(field)) return field;
+    // A title takes precedence over an earlier alias: "Part of speech" over "Type".
+    const titleIndex = cells.findIndex((cell) => isFieldTitle(cell, field));
+    const fieldIndex = titleIndex >= 0 ? titleIndex : fields.indexOf(field);
+    return index === fieldIndex ? field : undefined;
+  });
 }
 
 function isHeader(row: CsvRow): boolean {
@@ -51,14 +55,21 @@ function isPartOfSpeechColumn(rows: readonly CsvRow[], columnIndex: number): boo
   return cells.filter(findPartOfSpeech).length > cells.length / 2;
 }
 
+function findPartOfSpeechIndex(rows: readonly CsvRow[], columnCount: number): number | undefined {
+  // With two columns, "noun" is a meaning: "substantivo,noun".
+  if (columnCount <= 2) return undefined;
+  const detectedIndex = range(columnCount).find((index) => isPartOfSpeechColumn(rows, index));
+  // The column may be empty in every row: "estro,boss,,ĉef,Formal".
+  const exportIndex = CSV_FIELDS.indexOf("pos");
+  return detectedIndex ?? (listTextCells(rows, exportIndex).length === 0 ? exportIndex : undefined);
+}
+
 /** Finds the Esperanto and part-of-speech columns by content. The rest keep an export's order. */
 function inferFields(rows: readonly CsvRow[]): CsvLayout["fields"] {
   const cellCounts = sortBy(rows.map(({ cells }) => cells.length).filter((count) => count > 1));
   const medianCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 2;
   const indexes = range(Math.min(medianCellCount, CSV_FIELDS.length));
-  // With two columns, "noun" is a meaning: "substantivo,noun".
-  const posIndex =
-    indexes.length > 2 ? indexes.find((index) => isPartOfSpeechColumn(rows, index)) : undefined;
+  const posIndex = findPartOfSpeechIndex(rows, indexes.length);
   const eoIndex = maxBy(
     indexes.filter((index) => index !== posIndex),
     (index) => countEsperantoCells(rows, index),

@@ -56,6 +56,11 @@ export function findField(columnName: string): CsvField | undefined {
   return FIELD_BY_NAME.get(toNameKey(columnName));
 }
 
+/** True when `columnName` is the title that an export gives `field`, rather than an alias. */
+export function isFieldTitle(columnName: string, field: CsvField): boolean {
+  return toNameKey(columnName) === toNameKey(FIELD_TITLES[field]);
+}
+
 export function findPartOfSpeech(name: string): PartOfSpeech | undefined {
   return PART_OF_SPEECH_BY_NAME.get(toNameKey(name));
 }

@@ -15,8 +15,8 @@ export interface CsvTable extends CsvLayout {
   ignoredColumnNames: string[];
 }
 
-/** A tie goes to the last one. */
-const DELIMITERS = [";", "\t", ","];
+/** A tie goes to the last one. A cell rarely contains a tab: "kuko\tcake, pie". */
+const DELIMITERS = [";", ",", "\t"];
 /** The start of a file that decides its layout: any title, the header and enough words. */
 const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 50_000;
@@ -39,7 +39,8 @@ function detectDelimiter(text: string): string {
     };
   });
   const criteria = ["hasHeader", "headwordCount", "splitRowCount", "startsWithHeadword"];
-  return orderBy(candidates, criteria).at(-1)?.delimiter ?? ",";
+  const usableCandidates = candidates.filter(({ splitRowCount }) => splitRowCount > 0);
+  return orderBy(usableCandidates, criteria).at(-1)?.delimiter ?? ",";
 }
 
 function listIgnoredColumnNames({ header, fields }: CsvLayout, rows: readonly CsvRow[]): string[] {

@@ -17,6 +17,7 @@ test.each([
   ["", "This isn’t a Vortero backup"],
   ["null", "This isn’t a Vortero backup"],
   ["[]", "This isn’t a Vortero backup"],
+  ['["vortero-backup"]', "This isn’t a Vortero backup"],
   ['{"format":"other","formatVersion":9}', "This isn’t a Vortero backup"],
   ['{"format":"vortero-backup","formatVersion":1,"cust', "This backup is damaged"],
   ['{"format":"vortero-backup","formatVersion":999}', "This backup is from a newer version"],

@@ -34,9 +34,9 @@ function describeIssue({ path, code, message }: z.core.$ZodIssue): string {
   return `Vortero can’t read ${subject}${itemField}.${code === "custom" ? ` ${message}` : ""}`;
 }
 
-/** Text that names the format is a damaged backup. Any other text is no backup. */
+/** An object that names the format is a damaged backup. Any other text is no backup. */
 function createInvalidFileError(text: string, cause: string): FileRefusalError {
-  return text.includes(`"${BACKUP_FORMAT}"`)
+  return text.trimStart().startsWith("{") && text.includes(`"${BACKUP_FORMAT}"`)
     ? new FileRefusalError("This backup is damaged", `${cause} Try another copy of the file.`)
     : new FileRefusalError(
         "This isn’t a Vortero backup",
