@@ -31,6 +31,12 @@ test.each([
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
+test("refuses an oversized file whose reported size is 0", async () => {
+  const file = { ...createCsvSample(new Uint8Array(20 * MEGABYTE + 1)), byteCount: 0 };
+  const title = "This file is too large";
+  await expect(prepareImport(repositories, file)).rejects.toMatchObject({ title });
+});
+
 test.each([
   ["backup.json", 80 * MEGABYTE],
   ["BACKUP.JSON (1)", 80 * MEGABYTE],

@@ -8,7 +8,7 @@ export interface CsvRow {
   /** Physical line numbers, from 1. They differ when a quoted cell holds line breaks. */
   firstLine: number;
   lastLine: number;
-  /** Trimmed, and without the apostrophe that guards a formula. */
+  /** Trimmed, and without the apostrophe that escapes a formula. */
   cells: string[];
   /** True when a quoted cell has no proper end, so the row may include later rows. */
   hasQuoteError: boolean;

@@ -24,15 +24,18 @@ async function exportHeadwords(headwords) {
   return exportFavorites(repositories, NOW);
 }
 
-test("writes a byte order mark, a header and CRLF, in a file named by the local date", async () => {
-  expect(await exportHeadwords(["ĉefo"])).toEqual({
-    name: "vortero-favorites-2026-03-04.csv",
+test("names the file by the local date", async () => {
+  expect((await exportHeadwords(["ĉefo"])).name).toBe("vortero-favorites-2026-03-04.csv");
+});
+
+test("writes CSV with a byte order mark, a header and CRLF", async () => {
+  expect(await exportHeadwords(["ĉefo"])).toMatchObject({
     mimeType: "text/csv",
     text: "\ufeffEsperanto,English,Part of speech,Root,Note\r\nĉefo,boss; chief; leader,noun,ĉef,\r\n",
   });
 });
 
-test.each(["=1+1", "+1", "-1", "@home"])("guards the cell %s with an apostrophe", async (text) => {
+test.each(["=1+1", "+1", "-1", "@home"])("escapes the cell %s with an apostrophe", async (text) => {
   expect(await exportRow({ en: [text], note: `${text}\nmore` })).toBe(
     `memeo,"'${text}",noun,,"'${text}\nmore"`,
   );

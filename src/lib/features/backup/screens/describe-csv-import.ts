@@ -14,13 +14,13 @@ function createExcerpt(cells: readonly string[]): string {
   return truncate(cells.filter(Boolean).join(", "), { length: MAX_EXCERPT_LENGTH });
 }
 
-function locateRow({ firstLine, lastLine }: CsvRow): { key: string; lineLabel: string } {
+function getRowLocation({ firstLine, lastLine }: CsvRow): { key: string; lineLabel: string } {
   const lineLabel = firstLine === lastLine ? `Line ${firstLine}` : `Lines ${firstLine}–${lastLine}`;
   return { key: lineLabel, lineLabel };
 }
 
 function toEntryRow(entry: CsvEntry, remark?: string): PreviewRow {
-  return { kind: "entry", ...locateRow(entry.row), entry, remark };
+  return { kind: "entry", ...getRowLocation(entry.row), entry, remark };
 }
 
 function listNotices({ header, fields, titleRowCount, ignoredColumnNames }: CsvTable): string[] {
@@ -55,7 +55,7 @@ export function describeCsvImport(
         title: "Can’t be imported",
         items: rejectedRows.map(({ row, reason }) => ({
           kind: "rejected",
-          ...locateRow(row),
+          ...getRowLocation(row),
           text: createExcerpt(row.cells),
           reason,
         })),

@@ -14,7 +14,9 @@ export function listExampleWords(figure: Figure): readonly string[] {
       return CORRELATIVE_ENDINGS.flatMap((ending) =>
         CORRELATIVE_BEGINNINGS.map((beginning) => beginning.text + ending.text),
       );
-    default:
+    case "searchChips":
+    case "colorLegend":
+    case "conversionTable":
       return [];
   }
 }

@@ -1,8 +1,8 @@
-import { MAX_ROUND_SIZE } from "@/src/lib/features/practice/scheduler";
 import { formatCount } from "@/src/lib/components/format-count";
 import { MAX_CSV_MEGABYTES, MAX_CSV_ROW_COUNT } from "@/src/lib/features/backup/limits";
 import { MAX_GLOSS_COUNT } from "@/src/lib/features/custom-entries/custom-entry-schema";
 import type { GuidePage } from "@/src/lib/features/guide/guide-page";
+import { MAX_ROUND_SIZE } from "@/src/lib/features/practice/scheduler";
 
 export const CUSTOM_ENTRIES_PAGE: GuidePage = {
   id: "custom-entries",
