@@ -18,6 +18,7 @@ const MAX_BYTE_COUNT = 18_000_000;
 const INPUT_DIRECTORIES = [
   DATA_DIRECTORY,
   "scripts/dictionary",
+  "scripts/sqlite",
   "src/lib/database",
   "src/lib/esperanto",
 ];
@@ -26,7 +27,7 @@ function computeInputHash(): string {
   const hash = createHash("sha256").update(readFileSync(FREQUENCY_LIST_PATH));
   for (const directory of INPUT_DIRECTORIES) {
     const filePaths = readdirSync(directory, { recursive: true, encoding: "utf8" })
-      .filter((filePath) => /\.tsv?$/.test(filePath) && !filePath.includes(".test."))
+      .filter((filePath) => /\.(ts|tsv)$/.test(filePath) && !filePath.includes(".test."))
       .sort();
     for (const filePath of filePaths) hash.update(readFileSync(join(directory, filePath)));
   }

@@ -18,14 +18,14 @@ const COSTS = {
   /** Per preceding main sense. */
   mainSenseIndex: 1,
   /** For any sense of an entry outside the core vocabulary. */
-  unreviewedSense: 1,
+  nonCoreSense: 1,
   /** For a sense that the core vocabulary does not list as a main sense of its entry. */
   secondarySense: 4,
   senseIndex: 0.1,
   /** A usage hint in parentheses narrows the sense. */
   qualifiedSense: 0.5,
-  /** Subtracted from the lowest cost of its competitors to give a first translation its cost. */
-  firstTranslationLead: 0.001,
+  /** A first translation costs this much less than the lowest-cost equal gloss. */
+  firstTranslationOffset: 0.001,
 };
 
 export type GetEntryCost = (entry: AnalyzedEntry) => number;
@@ -65,7 +65,7 @@ export function createEntryCostFunction(entries: readonly AnalyzedEntry[]): GetE
 function getSenseCost({ glosses, mainSenseCount = 0 }: AnalyzedEntry, senseIndex: number): number {
   const qualifierCost = glosses[senseIndex]?.includes("(") ? COSTS.qualifiedSense : 0;
   if (senseIndex < mainSenseCount) return qualifierCost + COSTS.mainSenseIndex * senseIndex;
-  const baseCost = mainSenseCount > 0 ? COSTS.secondarySense : COSTS.unreviewedSense;
+  const baseCost = mainSenseCount > 0 ? COSTS.secondarySense : COSTS.nonCoreSense;
   return qualifierCost + baseCost + COSTS.senseIndex * senseIndex;
 }
 
@@ -78,13 +78,13 @@ function promoteFirstTranslations(
   terms: readonly CostedTerm[],
   firstEntryIdByEnglish: ReadonlyMap<string, number>,
 ): void {
-  const contestedTerms = terms.filter(
+  const listedGlossTerms = terms.filter(
     ({ senseIndex, spelling }) => senseIndex !== null && firstEntryIdByEnglish.has(spelling),
   );
-  for (const [english, competitors] of Object.entries(groupBy(contestedTerms, "spelling"))) {
-    const lowestCost = Math.min(...competitors.map(({ cost }) => cost));
-    const term = competitors.find(({ entryId }) => entryId === firstEntryIdByEnglish.get(english));
-    if (term) term.cost = lowestCost - COSTS.firstTranslationLead;
+  for (const [english, equalTerms] of Object.entries(groupBy(listedGlossTerms, "spelling"))) {
+    const lowestCost = Math.min(...equalTerms.map(({ cost }) => cost));
+    const term = equalTerms.find(({ entryId }) => entryId === firstEntryIdByEnglish.get(english));
+    if (term) term.cost = lowestCost - COSTS.firstTranslationOffset;
   }
 }
 

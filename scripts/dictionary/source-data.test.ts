@@ -105,13 +105,14 @@ test("an empty correction withdraws an entry", () => {
   expect(entries.map(({ id }) => id)).toEqual([1, 3]);
 });
 
-test("the core vocabulary puts the main senses first and sets transitivity", () => {
+test("the core vocabulary puts the main senses first", () => {
+  const { entries } = readWithRow("core-vocabulary.tsv", "2\tmanĝi\tto eat\t");
+  expect(entries[1]).toMatchObject({ glosses: ["to eat", "to feed"], mainSenseCount: 1 });
+});
+
+test("the core vocabulary sets transitivity", () => {
   const { entries } = readWithRow("core-vocabulary.tsv", "2\tmanĝi\tto eat\ttransitive");
-  expect(entries[1]).toMatchObject({
-    glosses: ["to eat", "to feed"],
-    mainSenseCount: 1,
-    transitivity: "transitive",
-  });
+  expect(entries[1].transitivity).toBe("transitive");
 });
 
 test("a first translation maps an English word to an entry id", () => {

@@ -5,7 +5,7 @@ import type { AnalyzedEntry } from "./analyzed-entries";
 
 const MIN_MORPHEME_COUNT = 3;
 
-function isSuitable(entry: AnalyzedEntry, exclusions: ReadonlySet<string>): boolean {
+function isEligibleEntry(entry: AnalyzedEntry, exclusions: ReadonlySet<string>): boolean {
   const { headword, morphemes } = entry;
   const isDictionaryForm = /^\p{Ll}+[aeio]$/u.test(headword);
   const isParticiple = PARTICIPLES.some(({ suffix }) => headword.endsWith(`${suffix}a`));
@@ -24,7 +24,7 @@ export function listWordsOfTheDay(
   exclusions: ReadonlySet<string>,
 ): AnalyzedEntry[] {
   return sortBy(
-    entries.filter((entry) => isSuitable(entry, exclusions)),
+    entries.filter((entry) => isEligibleEntry(entry, exclusions)),
     ({ headword }) => createHash("sha256").update(headword).digest("hex"),
   );
 }
