@@ -6,17 +6,25 @@ import { splitIntoTokens, type TextToken } from "./text-blocks";
 // The conversion setting is about the user's own typing. A text may use any spelling system.
 const READER_OPTIONS = { conversion: "auto", mode: "eo_en" } as const;
 
-/** Converts the X and H pairs of `blockText` and splits it into tokens. */
-export function tokenizeBlock(repositories: Repositories, blockText: string): TextToken[] {
-  const { conversion, mode } = READER_OPTIONS;
-  return splitIntoTokens(
-    createTextConverter(repositories, { conversion, context: mode })(blockText),
-  );
-}
-
 /** At the start of a sentence, a capital letter says nothing about the word. */
 function getLookupText({ text, startsSentence }: TextToken): string {
   return startsSentence ? text.toLowerCase() : text;
+}
+
+function isName(token: TextToken): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(getLookupText(token));
+}
+
+/** Splits `blockText` into tokens and converts their X and H pairs. */
+export function tokenizeBlock(repositories: Repositories, blockText: string): TextToken[] {
+  const { conversion, mode } = READER_OPTIONS;
+  const convertWord = createTextConverter(repositories, { conversion, context: mode });
+  // Merged mode keeps the words of glosses, so "Linux" and "Bach" do not become "Linŭ" and "Baĉ".
+  const convertName = createTextConverter(repositories, { conversion, context: "merged" });
+  return splitIntoTokens(blockText).map((token) => {
+    if (!token.isWord) return token;
+    return { ...token, text: isName(token) ? convertName(token.text) : convertWord(token.text) };
+  });
 }
 
 export async function lookUpToken(
@@ -30,8 +38,7 @@ export async function lookUpToken(
     ...READER_OPTIONS,
   });
   // A name is not built from parts: "Kate" is no kat-e, "like a cat".
-  const isName = /^\p{Lu}\p{Ll}/u.test(text);
-  return isName ? { ...lookup, analysis: null } : lookup;
+  return isName(token) ? { ...lookup, analysis: null } : lookup;
 }
 
 /** Returns the indexes of the word tokens that have neither an entry nor an analysis. */
