@@ -30,9 +30,9 @@ interface StartupOptions {
   onDictionaryFailure(error: StartupError): void;
 }
 
-/** Matches the message of SQLITE_FULL. */
+/** Matches the messages of SQLITE_FULL and, for a file write, of ENOSPC. */
 export function isStorageFullError(error: unknown): boolean {
-  return String(error).includes("disk is full");
+  return /disk is full|No space left on device/.test(String(error));
 }
 
 function classifyUserDatabaseError(error: unknown): StartupFailure {
