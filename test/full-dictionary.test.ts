@@ -17,7 +17,7 @@ beforeAll(async () => {
   entryByHeadword = new Map(entries.map((entry) => [entry.eo, entry]));
 });
 
-async function listRelatives(headword) {
+async function listFamilyHeadwords(headword) {
   const family = await dictionaryRepo.listRootFamily(entryByHeadword.get(headword).rootId);
   return family.map(({ eo }) => eo);
 }
@@ -84,7 +84,7 @@ test.each([
   ["ĉielo", ["ĉielarko"]],
   ["arko", ["ĉielarko"]],
 ])("the family of %s has %j", async (headword, expected) => {
-  expect(await listRelatives(headword)).toEqual(expect.arrayContaining(expected));
+  expect(await listFamilyHeadwords(headword)).toEqual(expect.arrayContaining(expected));
 });
 
 test.each([
@@ -100,7 +100,9 @@ test.each([
   ["ĉar", "ĉaro"],
 ])("%s is not in the family of %s", async (headword, unrelatedHeadword) => {
   expect(entryByHeadword.has(headword)).toBe(true);
-  expect(await listRelatives(unrelatedHeadword)).not.toContain(headword);
+  const familyHeadwords = await listFamilyHeadwords(unrelatedHeadword);
+  expect(familyHeadwords).toContain(unrelatedHeadword);
+  expect(familyHeadwords).not.toContain(headword);
 });
 
 test.each([

@@ -113,13 +113,13 @@ describe("a copy that is corrupt in the middle", () => {
   test("leaves no connection open when the databases close during its replacement", async () => {
     writeFileSync(copyPath, corruptTable("term"));
     const databases = await launchDatabases(files);
-    let closing;
+    let closePromise;
     files.copyBundledDictionary.mockImplementationOnce(async (fileName) => {
-      closing = databases.close();
+      closePromise = databases.close();
       writeFileSync(files.getPath(fileName), bundledBytes);
     });
     await databases.verifyDictionary();
-    await closing;
+    await closePromise;
     expect(files.openConnectionCount).toBe(0);
   });
 });

@@ -22,11 +22,8 @@ export function launchDatabases(files, options) {
 }
 
 export async function readUserData(databases) {
-  const { userDataRepo } = databases;
   return {
-    customEntries: await userDataRepo.listCustomEntries(),
-    favorites: await userDataRepo.listFavorites(),
-    history: await userDataRepo.listHistory(),
+    ...(await databases.userDataRepo.readUserData()),
     indexedHeadwords: await searchHeadwords(databases, "mem"),
   };
 }

@@ -35,10 +35,15 @@ describe.each([
     return launchApp({ url: `/${collection}`, [collection]: items });
   }
 
-  test("lists newest first and skips a reference that does not resolve", async () => {
-    const { userDataRepo } = await launchWithItems([...HEADWORDS, { entryRef: "d:999999" }]);
+  test("lists newest first", async () => {
+    await launchWithItems();
     expect(listShownHeadwords()).toEqual(HEADWORDS);
-    expect(await listStoredItems(userDataRepo)).toHaveLength(4);
+  });
+
+  test("hides a reference that does not resolve, without deleting it", async () => {
+    const { userDataRepo } = await launchWithItems(["muso", { entryRef: "d:999999" }]);
+    expect(listShownHeadwords()).toEqual(["muso"]);
+    expect(await listStoredItems(userDataRepo)).toHaveLength(2);
   });
 
   test("removes a row with haptic feedback and an announcement", async () => {

@@ -29,12 +29,17 @@ function listUnknownWords() {
 }
 
 describe("entering a text", () => {
-  test("opens from Search and shows the sample without reading the clipboard", async () => {
+  test("opens from Search without reading the clipboard", async () => {
     const { adapters } = await launchApp();
     await pressControl("Reader");
+    expect(screen).toHavePathname("/reader");
+    expect(adapters.sharing.readClipboard).not.toHaveBeenCalled();
+  });
+
+  test("shows the sample text", async () => {
+    await launchApp({ url: "/reader" });
     await pressControl("Try a sample");
     expect(listShownWords()).toContain("ĉielarkon");
-    expect(adapters.sharing.readClipboard).not.toHaveBeenCalled();
   });
 
   test("keeps the paragraphs and punctuation of a pasted text", async () => {

@@ -26,10 +26,14 @@ describe("content", () => {
     expect(screen.getByLabelText(/^Legend/)).toHaveTextContent(/prefix.*root.*suffix.*ending/);
   });
 
-  test("shows every sense and the meaning of each part", async () => {
+  test("shows every sense", async () => {
     await launchWithWord("malsana");
     expect(screen.getByText("sick")).toBeOnTheScreen();
     expect(screen.getByText("ill")).toBeOnTheScreen();
+  });
+
+  test("shows the meaning of each part", async () => {
+    await launchWithWord("malsana");
     expect(screen.getByLabelText("mal, prefix, opposite")).toBeOnTheScreen();
     expect(screen.getByLabelText("san, root, healthy")).toBeOnTheScreen();
     expect(screen.getByLabelText("a, ending, adjective")).toBeOnTheScreen();
@@ -38,7 +42,7 @@ describe("content", () => {
   test("shows the syllables, the stress and the IPA", async () => {
     await launchWithWord("ŝipo");
     expect(screen.getByLabelText("Syllables: stressed ŝi, po")).toHaveTextContent("ŝi·po");
-    expect(screen.getByText(/ˈʃi\.?po/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByText("/ˈʃipo/", { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test.each([

@@ -12,6 +12,8 @@ import { createSeededDevice } from "./seeded-device";
 
 /** Longer than the search debounce and the double-tap timeout. */
 const SETTLE_TIME_MS = 400;
+/** React renders when act() ends, and each render can start another read. */
+const RENDER_PASS_COUNT = 4;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2026-03-04T15:00:00") });
@@ -20,8 +22,9 @@ beforeEach(() => {
 
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  // React renders when act() ends, and a render can start another read.
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let index = 0; index < RENDER_PASS_COUNT; index++) {
+    await act(() => jest.advanceTimersByTimeAsync(0));
+  }
 }
 
 /** Launches the whole app on `device`, or else on the result of `createSeededDevice(seed)`. */

@@ -21,12 +21,19 @@ async function insertThenFail(transaction) {
   throw new Error("Task failed");
 }
 
-test("commits a transaction and returns the result of its task", async () => {
-  const result = await connection.runTransaction(async (transaction) => {
-    await transaction.runStatement(INSERT_ITEM, ["first"]);
-    return "result";
+test("commits a transaction whose task resolves", async () => {
+  await connection.runTransaction((transaction) =>
+    transaction.runStatement(INSERT_ITEM, ["first"]),
+  );
+  // A connection also reads its own uncommitted rows.
+  await expect(connection.executeScript("ROLLBACK")).rejects.toMatchObject({
+    message: expect.stringContaining("no transaction is active"),
   });
-  expect([result, await listNames()]).toEqual(["result", ["first"]]);
+  expect(await listNames()).toEqual(["first"]);
+});
+
+test("returns the result of a transaction's task", async () => {
+  expect(await connection.runTransaction(async () => "result")).toBe("result");
 });
 
 test("rolls back a transaction whose task rejects", async () => {

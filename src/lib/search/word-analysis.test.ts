@@ -30,10 +30,16 @@ test.each([
   ["several words", "katido kateto"],
   ["four roots", "kathundmusŝipo"],
   ["eight parts in the stem", "malkatidinetegarejo"],
-  ["a query in EN→EO mode", "katido", "en_eo"],
-  ["the H-system when conversion is off", "shipeto", "merged", "off"],
-])("gives no analysis for %s", async (...[, text, mode, conversion]) => {
-  expect(await analyzeText(text, mode, conversion)).toBeNull();
+])("gives no analysis for %s", async (_case, text) => {
+  expect(await analyzeText(text)).toBeNull();
+});
+
+test("gives no analysis in EN→EO mode", async () => {
+  expect(await analyzeText("katido", "en_eo")).toBeNull();
+});
+
+test("gives no analysis for the H-system when conversion is off", async () => {
+  expect(await analyzeText("shipeto", "merged", "off")).toBeNull();
 });
 
 describe("accidental splits", () => {

@@ -53,6 +53,10 @@ describe("splitIntoBlocks", () => {
     );
   });
 
+  test("stops after the block that reaches endOffset", () => {
+    expect(splitIntoBlocks("unu\ndu\ntri", 5).map(({ text }) => text)).toEqual(["unu", "du"]);
+  });
+
   test("gives equal lines their own offsets", () => {
     expect(splitIntoBlocks("jes\n\n jes").map(({ start }) => start)).toEqual([0, 6]);
   });
