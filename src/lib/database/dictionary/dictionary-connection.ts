@@ -6,7 +6,7 @@ import {
   openDictionaryFile,
 } from "./dictionary-file";
 
-/** Reads the dictionary, and replaces a corrupt copy without its callers noticing. */
+/** Reads the dictionary, and repeats a statement on a new copy when the copy is corrupt. */
 export interface DictionaryConnection extends SqlReader {
   /** Runs the slow integrity check, unless the copy was just extracted. Never rejects. */
   verifyIntegrity(): Promise<void>;

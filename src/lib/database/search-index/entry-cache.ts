@@ -25,8 +25,9 @@ export function createEntryCache(loadUncachedEntries: LoadEntries): EntryCache {
     const entryById = cachedEntries;
     const missingIds = entryIds.filter((entryId) => !entryById.has(entryId));
     if (missingIds.length === 0) return entryById;
-    for (const [entryId, entry] of await loadUncachedEntries(missingIds))
+    for (const [entryId, entry] of await loadUncachedEntries(missingIds)) {
       entryById.set(entryId, entry);
+    }
     return entryById;
   }
 

@@ -15,6 +15,7 @@ import { useDatabaseQuery } from "@/src/lib/stores/repositories-context";
 import { ParticipleTable } from "./participle-table";
 import { VerbFormTable } from "./verb-form-table";
 
+/** Enough to identify the verb. Word Detail lists every sense. */
 const SHOWN_SENSE_COUNT = 3;
 
 const TRANSITIVITY_LABELS: Record<Transitivity, string> = {

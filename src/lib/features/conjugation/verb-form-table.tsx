@@ -10,6 +10,9 @@ import { conjugateVerb, VERB_FORMS } from "@/src/lib/esperanto/conjugation";
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from "@/src/lib/theme/layout";
 import { WORD_SIZES } from "@/src/lib/theme/typography";
 
+/** Two page margins, two row paddings and the gap between the columns. */
+const TWO_COLUMN_SPACING = 5 * PAGE_MARGIN;
+
 /** The six simple forms, in two columns where they fit and otherwise in one. */
 export function VerbFormTable({ verb }: { verb: Entry }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
@@ -17,7 +20,8 @@ export function VerbFormTable({ verb }: { verb: Entry }): ReactNode {
     conjugateVerb(verb.morphemes, "as"),
     WORD_SIZES.row * fontScale,
   );
-  const columnCount = 2 * formWidth + 5 * PAGE_MARGIN <= Math.min(width, MAX_CONTENT_WIDTH) ? 2 : 1;
+  const contentWidth = Math.min(width, MAX_CONTENT_WIDTH);
+  const columnCount = 2 * formWidth + TWO_COLUMN_SPACING <= contentWidth ? 2 : 1;
   return (
     <RowGroup>
       {chunk(VERB_FORMS, columnCount).map((forms, rowIndex) => (

@@ -68,7 +68,7 @@ export function CustomEntryForm({
   // The part of speech follows the headword's ending until the user has chosen one.
   const isPosChosen = useRef(editedEntry !== undefined);
 
-  function followHeadword(text: string): void {
+  function updateProposedPos(text: string): void {
     if (!isPosChosen.current) changePos(proposePartOfSpeech(text));
   }
 
@@ -100,7 +100,7 @@ export function CustomEntryForm({
       >
         <HeadwordField
           control={control}
-          onChangeHeadword={followHeadword}
+          onChangeHeadword={updateProposedPos}
           onSubmitEditing={() => form.setFocus("glosses.0.text")}
         />
         <SectionHeading title="English meanings" />

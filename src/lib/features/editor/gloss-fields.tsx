@@ -35,15 +35,15 @@ function GlossRow({
     control,
     name: `glosses.${index}.text`,
   });
-  const number = index + 1;
+  const glossNumber = index + 1;
   return (
     <View style={[styles.glossRow, error && styles.glossRowWithError]}>
       <View style={styles.inputLine}>
-        <SecondaryText aria-hidden>{number}</SecondaryText>
+        <SecondaryText aria-hidden>{glossNumber}</SecondaryText>
         <TextField
           {...focusProps}
           ref={ref}
-          aria-label={`Meaning ${number}`}
+          aria-label={`Meaning ${glossNumber}`}
           placeholder="Meaning"
           autoCapitalize="none"
           value={value}
@@ -57,7 +57,7 @@ function GlossRow({
           <IconButton
             icon="remove"
             color="secondaryText"
-            label={`Remove meaning ${number}`}
+            label={`Remove meaning ${glossNumber}`}
             onPress={onRemove}
           />
         )}

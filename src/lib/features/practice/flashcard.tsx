@@ -11,7 +11,7 @@ import { PART_OF_SPEECH_LABELS } from "@/src/lib/esperanto/part-of-speech";
 export const DIRECTIONS = ["eo_en", "en_eo"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
-/** The main senses come first, and more would not fit a glance. */
+/** Keeps the card short. The main senses come first. */
 const SHOWN_SENSE_COUNT = 5;
 
 interface FlashcardProps {

@@ -32,7 +32,7 @@ export function PracticeRound({ cards, direction, onContinue }: PracticeRoundPro
   const runStep = useExclusiveAction(async (step: () => unknown) => step());
 
   const card = cards[gradedCards.length];
-  if (!card)
+  if (!card) {
     return (
       <RoundSummary
         gradedCards={gradedCards}
@@ -40,6 +40,7 @@ export function PracticeRound({ cards, direction, onContinue }: PracticeRoundPro
         onDone={() => runStep(goBack)}
       />
     );
+  }
 
   async function saveGrade({ entry, schedule }: FavoriteWithEntry, grade: Grade): Promise<void> {
     const isSaved = await attemptAction("Couldn’t save this grade.", () =>

@@ -66,8 +66,9 @@ export function PracticeScreen(): ReactNode {
   const query = useFavorites();
   const [direction, setDirection] = useState<Direction>("eo_en");
   const [cards, setCards] = useState<FavoriteWithEntry[] | null>(null);
-  if (cards)
+  if (cards) {
     return <PracticeRound cards={cards} direction={direction} onContinue={() => setCards(null)} />;
+  }
   return (
     <StackScreen title="Practice">
       <QueryView query={query}>

@@ -12,8 +12,9 @@ export function formatInterval(dueAt: string, now: Date): string {
 
 function formatDueTime(dueTime: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(dueTime, now);
-  if (dayCount === 0)
+  if (dayCount === 0) {
     return `in ${formatDistanceStrict(dueTime, now, { unit: "minute", roundingMethod: "ceil" })}`;
+  }
   return dayCount === 1 ? "tomorrow" : `in ${formatCount(dayCount, "day")}`;
 }
 

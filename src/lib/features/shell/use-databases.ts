@@ -30,20 +30,21 @@ export function useDatabases(): DatabaseState {
     }
 
     const { dataVersion } = useSettings.getState();
-    const opening = openDatabases({
+    const databasesPromise = openDatabases({
       files,
       extractedDataVersion: dataVersion,
       onDictionaryFailure: showFailure,
     });
-    opening.then(async (databases) => {
+    databasesPromise.then(async (databases) => {
       setState({ status: "open", databases });
       if (dataVersion === files.bundledDataVersion) return;
       // After a failed write, the next launch only extracts again.
       await saveSettings(storage, { dataVersion: files.bundledDataVersion }).catch(() => undefined);
     }, showFailure);
 
-    // showFailure has already handled a rejection of `opening`.
-    return () => void opening.then((databases) => databases.close()).catch(() => undefined);
+    // showFailure has already handled a rejection of `databasesPromise`.
+    return () =>
+      void databasesPromise.then((databases) => databases.close()).catch(() => undefined);
   }, [files, storage]);
 
   useEffect(() => {

@@ -80,12 +80,10 @@ export function WordDetailScreen({ entryRef }: { entryRef: EntryRef }): ReactNod
   });
 
   async function deleteEntry({ id, eo }: CustomEntry): Promise<void> {
-    if (
-      !(await attemptAction("Couldn’t delete this entry.", () =>
-        userDataRepo.deleteCustomEntry(id),
-      ))
-    )
-      return;
+    const didDelete = await attemptAction("Couldn’t delete this entry.", () =>
+      userDataRepo.deleteCustomEntry(id),
+    );
+    if (!didDelete) return;
     setIsDeleted(true);
     showSnackbar(`Deleted “${eo}”`);
     goBack();

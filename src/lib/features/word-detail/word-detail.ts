@@ -22,8 +22,9 @@ export interface WordDetail {
 /** Lists how the headword of a part may be spelled, best first. A preposition has no hyphen. */
 function listAffixSpellings({ text, kind }: ExplainedMorpheme): string[] {
   const affix = text.toLowerCase();
-  if (kind === "prefix")
+  if (kind === "prefix") {
     return findFunctionWord(affix)?.role === "prefix" ? [affix] : [`${affix}-`];
+  }
   if (kind === "suffix") return [`-${affix}-`, `-${affix}a`];
   return kind === "ending" ? [`-${affix}`] : [];
 }
@@ -42,15 +43,14 @@ async function linkParts(dictionaryRepo: DictionaryRepo, entry: Entry): Promise<
 }
 
 /** A custom entry's link decides its family. A dictionary compound has one for each root. */
+async function getEntryRoots(dictionaryRepo: DictionaryRepo, entry: Entry): Promise<Root[]> {
+  if (entry.isCustom) return dictionaryRepo.getRoots([entry.rootId]);
+  const rootTexts = listFamilyRoots(entry.morphemes, entry.pos);
+  return [...(await dictionaryRepo.getRootsByText(rootTexts)).values()];
+}
+
 async function loadFamilyRoots(repositories: Repositories, entry: Entry): Promise<Root[]> {
-  const { dictionaryRepo } = repositories;
-  const roots = entry.isCustom
-    ? await dictionaryRepo.getRoots([entry.rootId])
-    : [
-        ...(
-          await dictionaryRepo.getRootsByText(listFamilyRoots(entry.morphemes, entry.pos))
-        ).values(),
-      ];
+  const roots = await getEntryRoots(repositories.dictionaryRepo, entry);
   return Promise.all(
     roots.map(async (root) => {
       const customEntries = await listLinkedCustomEntries(repositories, root.id);
