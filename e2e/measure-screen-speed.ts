@@ -1,5 +1,5 @@
 // A benchmark of the exported preview with a throttled CPU. Playwright only drives the browser.
-import { test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 import times from "lodash/times";
 import { createWordSampler } from "@/scripts/benchmark/query-sets";
 import { createRandom } from "@/scripts/benchmark/random";
@@ -16,52 +16,18 @@ import {
   openWord,
   tapButton,
 } from "./support/actions";
+import {
+  installPaintProbe,
+  measureInput,
+  measureTap,
+  readPaintDelays,
+  waitUntilIdle,
+} from "./support/paint-probe";
 
 const CPU_SLOWDOWN = 4;
 const REPEAT_COUNT = 10;
-/** Lets a step finish its rendering, also off screen. */
-const IDLE_WAIT_MS = 600;
 /** The preview runs the integrity check on the main thread, two seconds after the launch. */
 const INTEGRITY_CHECK_WAIT_MS = 12_000;
-
-/** Runs in the page. Records the last input, and the first paint after each change of content. */
-function installProbe() {
-  const probe = (window.speedProbe = { inputTime: 0, paintTime: NaN, selector: "input" });
-  for (const type of ["beforeinput", "touchend"]) {
-    addEventListener(type, ({ timeStamp }) => (probe.inputTime = timeStamp), true);
-  }
-  new MutationObserver(() => {
-    if (!probe.selector || !document.querySelector(probe.selector)) return;
-    probe.selector = null;
-    // A message posted from an animation frame arrives after that frame is painted.
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => (probe.paintTime = performance.now());
-    requestAnimationFrame(() => port2.postMessage(null));
-  }).observe(document, { childList: true, characterData: true, subtree: true });
-}
-
-/** Resolves to NaN when nothing was painted. */
-async function readDurationMs(page) {
-  await page.waitForTimeout(IDLE_WAIT_MS);
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
-  return page.evaluate(() => window.speedProbe.paintTime - window.speedProbe.inputTime);
-}
-
-/** Times from the input of `act` to the first changed frame in which `selector` matches. */
-async function measureInput(page, selector, act) {
-  await page.evaluate(
-    (value) => Object.assign(window.speedProbe, { selector: value, paintTime: NaN }),
-    selector,
-  );
-  await act();
-  return readDurationMs(page);
-}
-
-async function measureTap(page, locator, selector) {
-  await page.waitForTimeout(IDLE_WAIT_MS);
-  const { x, y, height } = await locator.boundingBox();
-  return measureInput(page, selector, () => page.touchscreen.tap(x + 8, y + height / 2));
-}
 
 test("screen speed", async ({ page }) => {
   test.setTimeout(15 * 60_000);
@@ -69,17 +35,19 @@ test("screen speed", async ({ page }) => {
   const sampler = createWordSampler(readSourceEntries(DATA_DIRECTORY), createRandom(seed));
   const durationsByStep = new Map();
   function recordDuration(step, durationMs) {
+    // A missing or negative duration means that the probe saw the wrong paint.
+    expect(durationMs, step).toBeGreaterThan(0);
     durationsByStep.set(step, [...(durationsByStep.get(step) ?? []), Math.round(durationMs)]);
   }
 
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setCPUThrottlingRate", { rate: CPU_SLOWDOWN });
-  await page.addInitScript(installProbe);
+  await installPaintProbe(page, "input");
   for (let launchIndex = 0; launchIndex <= REPEAT_COUNT; launchIndex++) {
     await launchApp(page);
     recordDuration(
       launchIndex === 0 ? "first launch to a usable field" : "launch to a usable field",
-      await readDurationMs(page),
+      (await readPaintDelays(page))[0],
     );
   }
   await page.waitForTimeout(INTEGRITY_CHECK_WAIT_MS);
@@ -89,16 +57,17 @@ test("screen speed", async ({ page }) => {
     sampler.pickEnglishWord(),
   ]).flat()) {
     await getSearchField(page).clear();
-    await page.waitForTimeout(IDLE_WAIT_MS);
+    await waitUntilIdle(page);
     for (const key of word) {
-      const durationMs = await measureInput(page, "main", () => page.keyboard.type(key));
+      const delaysMs = await measureInput(page, "main", () => page.keyboard.type(key));
       // A key that leaves the rows on screen as they are has no paint to time.
-      if (Number.isNaN(durationMs)) continue;
-      recordDuration("debounce to painted results", durationMs - SEARCH_DEBOUNCE_MS);
+      if (delaysMs.length === 0) continue;
+      recordDuration("debounce to the first results", delaysMs[0] - SEARCH_DEBOUNCE_MS);
+      recordDuration("debounce to a full screen of results", delaysMs.at(-1) - SEARCH_DEBOUNCE_MS);
     }
     recordDuration(
       "open a word",
-      await measureInput(page, "[aria-label^=Legend]", () => page.touchscreen.tap(200, 90)),
+      await measureTap(page, getButton(page, / match$/).first(), "[aria-label^=Legend]"),
     );
     await tapButton(page, "Back");
   }
