@@ -1,5 +1,3 @@
-import { notifyManager } from "@tanstack/react-query";
-
 // Native libraries run with the mocks that their authors provide.
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
@@ -20,9 +18,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 10_000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
-
-// A microtask, unlike the default timer, finishes inside the act() of the event that caused it.
-notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 // React captures a stack trace for each element, and jest-expo reads the file of each frame to find
 // a native module's mock. Jest's limit of 100 frames makes both slow.

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   QueryClientProvider,
   useQuery,
@@ -15,6 +16,9 @@ declare module "@tanstack/react-query" {
     queryMeta: { dependsOn: readonly UserCollection[] };
   }
 }
+
+// The default, a timer, can show a reply one frame later than a microtask does.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 const RepositoriesContext = createContext<Repositories | null>(null);
 

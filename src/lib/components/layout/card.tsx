@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { Children, Fragment, isValidElement, memo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { PAGE_MARGIN, RADII } from "@/src/lib/theme/layout";
 import { usePalette } from "@/src/lib/theme/use-palette";
@@ -15,9 +15,9 @@ export function Card({ color = "surface", style, children }: CardProps): ReactNo
   );
 }
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={[styles.divider, { backgroundColor: usePalette().divider }]} />;
-}
+});
 
 /** A card without padding that puts a divider between its children. */
 export function RowGroup({ style, children }: Omit<CardProps, "color">): ReactNode {

@@ -11,7 +11,7 @@ export function MorphemeLegend(): ReactNode {
   return (
     <View accessible role="group" aria-label={LEGEND_LABEL} style={styles.legend}>
       {LEGEND_KINDS.map((kind) => (
-        <MorphemeText key={kind} kind={kind} style={styles.label}>
+        <MorphemeText key={kind} kind={kind} style={TEXT_STYLES.heading}>
           {kind}
         </MorphemeText>
       ))}
@@ -28,5 +28,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 12,
   },
-  label: { ...TEXT_STYLES.heading, paddingBottom: 4 },
 });

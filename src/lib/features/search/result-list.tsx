@@ -9,11 +9,7 @@ import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import type { SearchResponse } from "@/src/lib/search/search-entries";
 import { parseQuery, type SearchRequest } from "@/src/lib/search/search-query";
-import {
-  describeInflection,
-  FIRST_PAGE_RESULT_COUNT,
-  MAX_RESULT_COUNT,
-} from "@/src/lib/search/search-result";
+import { FIRST_PAGE_RESULT_COUNT, MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
 import { ResultRow } from "./result-row";
 import { useIncrementalRows } from "./use-incremental-rows";
 import { AnalysisCard } from "./word-card";
@@ -43,7 +39,9 @@ export const ResultList = memo(function ResultList({
   const { rowCount, hasScrolled, scrollProps } = useIncrementalRows(
     `${request.mode} ${request.fieldText}`,
   );
+  const shownResults = results.slice(0, rowCount);
   const englishReading = parseQuery(request).readings.find(({ language }) => language === "en");
+  const englishQuery = englishReading?.spelling ?? "";
   useAnnouncement(describeResultCount(results.length), request.fieldText);
   useEffect(() => {
     if (hasScrolled) onScrollStart(request);
@@ -54,23 +52,12 @@ export const ResultList = memo(function ResultList({
       {analysis && <AnalysisCard analysis={analysis} />}
       {analysis && <SectionHeading title="Found inside" />}
       <RowGroup>
-        {results.slice(0, rowCount).map((result, index) => (
+        {shownResults.map((result, index) => (
           // With the index as its key, the next search updates a row instead of mounting one.
-          <ResultRow
-            key={index}
-            entry={result.entry}
-            senseIndex={result.senseIndex}
-            matchedText={
-              result.senseIndex === null
-                ? ""
-                : (result.inflection?.lemma ?? englishReading?.spelling ?? "")
-            }
-            reason={describeInflection(result)}
-            onOpen={openEntry}
-          />
+          <ResultRow key={index} result={result} englishQuery={englishQuery} onOpen={openEntry} />
         ))}
       </RowGroup>
-      {Math.min(results.length, rowCount) === MAX_RESULT_COUNT && (
+      {shownResults.length === MAX_RESULT_COUNT && (
         <SecondaryText isCentered style={styles.limitNotice}>
           Showing the first {MAX_RESULT_COUNT} matches. Keep typing to narrow them down.
         </SecondaryText>

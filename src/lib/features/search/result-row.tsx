@@ -1,7 +1,9 @@
 import { memo, type ReactNode } from "react";
 import { StrongText } from "@/src/lib/components/app-text";
 import { Badge } from "@/src/lib/components/badge";
-import { EntryRow, type EntryRowProps } from "@/src/lib/components/entries/entry-row";
+import { EntryRow } from "@/src/lib/components/entries/entry-row";
+import type { OpenEntry } from "@/src/lib/components/hooks/use-open-entry";
+import { describeInflection, type SearchResult } from "@/src/lib/search/search-result";
 
 /** A longer lead-in would push the match out of the one-line gloss. */
 const MAX_LEAD_IN_LENGTH = 20;
@@ -31,31 +33,28 @@ function MatchedGloss({ senses, senseIndex, matchedText }: MatchedGlossProps): R
 const ESPERANTO_BADGE = <Badge label="EO" />;
 const ENGLISH_BADGE = <Badge label="EN" tone="neutral" />;
 
-interface ResultRowProps extends Pick<EntryRowProps, "entry" | "reason" | "onOpen"> {
-  /** The index of the matched gloss, or null when the headword matched. */
-  senseIndex: number | null;
-  /** The lowercase text to set in bold within that gloss. */
-  matchedText: string;
+interface ResultRowProps {
+  result: SearchResult;
+  /** The query, read as English, in lowercase. */
+  englishQuery: string;
+  onOpen: OpenEntry;
 }
 
 export const ResultRow = memo(function ResultRow({
-  senseIndex,
-  matchedText,
-  ...rowProps
+  result,
+  englishQuery,
+  onOpen,
 }: ResultRowProps): ReactNode {
+  const { entry, senseIndex, inflection } = result;
+  const rowProps = { entry, reason: describeInflection(result), onOpen };
   if (senseIndex === null) {
     return <EntryRow {...rowProps} trailing={ESPERANTO_BADGE} trailingLabel="Esperanto match" />;
   }
+  const matchedText = inflection?.lemma ?? englishQuery;
   return (
     <EntryRow
       {...rowProps}
-      gloss={
-        <MatchedGloss
-          senses={rowProps.entry.en}
-          senseIndex={senseIndex}
-          matchedText={matchedText}
-        />
-      }
+      gloss={<MatchedGloss senses={entry.en} senseIndex={senseIndex} matchedText={matchedText} />}
       trailing={ENGLISH_BADGE}
       trailingLabel="English match"
     />
