@@ -30,6 +30,7 @@ export default defineConfig(
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "max-lines": ["error", 250],
     },

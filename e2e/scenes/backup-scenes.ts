@@ -1,7 +1,6 @@
+import { readFileSync } from "node:fs";
 import { addFavorites, getHeading, tapButton } from "@/e2e/support/actions";
 import { failStorageWrites } from "@/e2e/support/faults";
-
-const BACKUP_PATH = "test/fixtures/formats/backup-1.json";
 
 export async function chooseFile(page, file) {
   const fileChooser = page.waitForEvent("filechooser");
@@ -12,6 +11,12 @@ export async function chooseFile(page, file) {
 function createFile(name, text, encoding = "utf8") {
   return { name, mimeType: "text/plain", buffer: Buffer.from(text, encoding) };
 }
+
+/** The fixture, without the dark theme that would override the theme of a screenshot. */
+const BACKUP = createFile(
+  "backup.json",
+  readFileSync("test/fixtures/formats/backup-1.json", "utf8").replace('"dark"', '"system"'),
+);
 
 const WORD_LIST = createFile(
   "club-words.csv",
@@ -65,15 +70,15 @@ export const BACKUP_SCENES = [
     createFile("words.csv", "ĉefo,boss", "utf16le"),
     "This file isn’t UTF-8 text",
   ),
-  createImportScene("restore-preview", BACKUP_PATH, "Will be restored"),
-  createImportScene("restore-done", BACKUP_PATH, "Backup restored", (page) =>
+  createImportScene("restore-preview", BACKUP, "Will be restored"),
+  createImportScene("restore-done", BACKUP, "Backup restored", (page) =>
     tapButton(page, "Restore"),
   ),
-  createImportScene("restore-no-changes", BACKUP_PATH, /nothing to add/, async (page) => {
+  createImportScene("restore-no-changes", BACKUP, /nothing to add/, async (page) => {
     await tapButton(page, "Restore");
     await getHeading(page, "Backup restored").waitFor();
     await page.reload();
-    await chooseFile(page, BACKUP_PATH);
+    await chooseFile(page, BACKUP);
   }),
   createImportScene(
     "restore-newer-version",

@@ -9,11 +9,8 @@ import {
 import { encodeMorphemes } from "@/src/lib/database/morpheme-codec";
 import { FTS_TABLES } from "@/src/lib/database/search-index/schema";
 import { insertTerms } from "@/src/lib/database/search-index/terms";
-import {
-  createSqlConnection,
-  insertRows,
-  type SqlExecutor,
-} from "@/src/lib/database/sql-connection";
+import { createSqlConnection, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import { insertRows } from "@/src/lib/database/sql-statements";
 import { inferTransitivity, isInfinitive } from "@/src/lib/esperanto/conjugation";
 import { toSearchKey } from "@/src/lib/esperanto/normalization";
 import { analyzeEntries, type AnalyzedEntry } from "./analyzed-entries";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/src/lib/features/shell/not-found-screen";
+export { NotFoundScreen as default } from "@/src/lib/components/feedback/not-found-screen";

@@ -1,4 +1,4 @@
-import { isStorageFullError } from "@/src/lib/database/startup";
+import { isStorageFullError } from "@/src/lib/database/storage-errors";
 import { getEntryRef } from "@/test/fixtures/dictionary-source";
 import { createCustomEntryRecord, getFixtureDictionary } from "@/test/support/test-repositories";
 import {

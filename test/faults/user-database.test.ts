@@ -1,5 +1,6 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
-import { createSqlConnection, getUserVersion } from "@/src/lib/database/sql-connection";
+import { createSqlConnection } from "@/src/lib/database/sql-connection";
+import { getUserVersion } from "@/src/lib/database/sql-statements";
 import { MIGRATIONS } from "@/src/lib/database/user-data/migrations";
 import {
   migrateDatabase,

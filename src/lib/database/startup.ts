@@ -2,6 +2,7 @@ import type { DatabaseFiles } from "@/src/lib/platform/adapters";
 import { openDictionary } from "./dictionary/dictionary-connection";
 import { createDictionaryRepo } from "./dictionary/dictionary-repo";
 import type { Repositories } from "./repositories";
+import { isStorageFullError } from "./storage-errors";
 import { createUserDataRepo } from "./user-data/user-data-repo";
 import { NewerUserDatabaseError, openUserDatabase } from "./user-data/user-database";
 
@@ -28,11 +29,6 @@ interface StartupOptions {
   extractedDataVersion: number;
   /** Called when the dictionary becomes unusable after startup. */
   onDictionaryFailure(error: StartupError): void;
-}
-
-/** Matches the messages of SQLITE_FULL and, for a file write, of ENOSPC. */
-export function isStorageFullError(error: unknown): boolean {
-  return /disk is full|No space left on device/.test(String(error));
 }
 
 function classifyUserDatabaseError(error: unknown): StartupFailure {

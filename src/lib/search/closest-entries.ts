@@ -13,12 +13,14 @@ const LEMMA_ENDINGS = ["o", "i", "a", "e", ""];
 function listShorterStems(stemParts: readonly MorphemePart[]): string[] {
   const sequences: MorphemePart[][] = [];
   for (let start = 0; start < stemParts.length; start++) {
-    for (let end = stemParts.length; end > start; end--)
+    for (let end = stemParts.length; end > start; end--) {
       sequences.push(stemParts.slice(start, end));
+    }
   }
   for (const omittedPart of stemParts) {
-    if (omittedPart.kind !== "root")
+    if (omittedPart.kind !== "root") {
       sequences.push(stemParts.filter((part) => part !== omittedPart));
+    }
   }
   const stems = sequences
     .filter((parts) => parts.some(({ kind }) => kind === "root"))

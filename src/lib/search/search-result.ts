@@ -50,8 +50,9 @@ export async function loadRankedResults(
   { capitalizedText }: SearchQuery,
 ): Promise<SearchResult[]> {
   const results: SearchResult[] = [];
-  for (const searchIndex of searchIndexes)
+  for (const searchIndex of searchIndexes) {
     results.push(...(await loadResults(searchIndex, matches)));
+  }
   results.sort(
     (first, second) =>
       first.tier - second.tier ||

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import type { KeysByLanguage } from "@/src/lib/database/search-index/exact-hits";
+import type { ExactHit, KeysByLanguage } from "@/src/lib/database/search-index/exact-hits";
 import type { Language } from "@/src/lib/database/search-index/schema";
 import type { SearchIndex } from "@/src/lib/database/search-index/search-index";
 import { isAffixHeadword } from "@/src/lib/esperanto/tokenizer";
@@ -90,7 +90,7 @@ export async function suggestSpellings(
   );
   if (readings.length === 0) return [];
 
-  const hits = [];
+  const hits: ExactHit[] = [];
   for (const searchIndex of searchIndexes) {
     const keys: KeysByLanguage = {};
     for (const reading of readings) {

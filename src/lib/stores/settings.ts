@@ -18,3 +18,11 @@ export const settingsSchema = z.object({
 export type Settings = z.output<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export const SETTING_LABELS: Record<Exclude<keyof Settings, "dataVersion">, string> = {
+  theme: "Theme",
+  morphemeColors: "Morpheme colors",
+  defaultMode: "Default mode",
+  conversion: "Input conversion",
+  historyEnabled: "Keep history",
+};

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { isStorageFullError } from "@/src/lib/database/startup";
+import { isStorageFullError } from "@/src/lib/database/storage-errors";
 
 export interface SnackbarMessage {
   text: string;

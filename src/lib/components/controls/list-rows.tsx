@@ -71,35 +71,33 @@ interface CheckableRowProps extends RowContentProps {
   onPress: () => void;
 }
 
-export function RadioRow({ isChecked, onPress, ...content }: CheckableRowProps): ReactNode {
+function CheckableRow(
+  props: CheckableRowProps & { role: "radio" | "switch"; indicator: ReactNode },
+): ReactNode {
+  const { role, indicator, isChecked, onPress, ...content } = props;
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={getRowLabel(content)}
       aria-checked={isChecked}
       onPress={onPress}
       style={styles.row}
     >
       <RowContent {...content} />
-      {isChecked && <Icon name="selected" color="accent" />}
+      {indicator}
     </Touchable>
   );
 }
 
+export function RadioRow(props: CheckableRowProps): ReactNode {
+  const indicator = props.isChecked && <Icon name="selected" color="accent" />;
+  return <CheckableRow {...props} role="radio" indicator={indicator} />;
+}
+
 /** The whole row is the switch, so its touch target has the full size. */
-export function SwitchRow({ isChecked, onPress, ...content }: CheckableRowProps): ReactNode {
-  return (
-    <Touchable
-      role="switch"
-      aria-label={getRowLabel(content)}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <RowContent {...content} />
-      <SwitchIndicator isOn={isChecked} />
-    </Touchable>
-  );
+export function SwitchRow(props: CheckableRowProps): ReactNode {
+  const indicator = <SwitchIndicator isOn={props.isChecked} />;
+  return <CheckableRow {...props} role="switch" indicator={indicator} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,9 +24,10 @@ export function toggleFavorite(userDataRepo: UserDataRepo, entry: Entry): Promis
   return attemptAction(FAILURE_TEXT, async () => {
     const favorite = await userDataRepo.getFavorite(entryRef);
     if (favorite) await removeFavorite(userDataRepo, favorite, entry);
-    else
+    else {
       await userDataRepo.saveFavorites([
         { entryRef, addedAt: new Date().toISOString(), schedule: null },
       ]);
+    }
   });
 }

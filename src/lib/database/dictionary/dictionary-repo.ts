@@ -1,7 +1,8 @@
 import { toDictEntryRef, type DictEntry, type Root } from "@/src/lib/database/entry";
 import { decodeMorphemes } from "@/src/lib/database/morpheme-codec";
 import { createSearchIndex, type SearchIndex } from "@/src/lib/database/search-index/search-index";
-import { selectTuples, type SqlReader } from "@/src/lib/database/sql-connection";
+import type { SqlReader } from "@/src/lib/database/sql-connection";
+import { selectTuples } from "@/src/lib/database/sql-statements";
 import type { Transitivity } from "@/src/lib/esperanto/conjugation";
 import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";

@@ -1,9 +1,6 @@
 import type { Root } from "@/src/lib/database/entry";
-import {
-  getPrefixCondition,
-  selectTuples,
-  type SqlExecutor,
-} from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { getPrefixCondition, selectTuples } from "@/src/lib/database/sql-statements";
 import type { RootTable } from "@/src/lib/esperanto/stem-splitter";
 import { listRootTableKeys } from "@/src/lib/esperanto/tokenizer";
 

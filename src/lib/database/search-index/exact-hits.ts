@@ -1,8 +1,5 @@
-import {
-  getPrefixCondition,
-  selectTuples,
-  type SqlExecutor,
-} from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { getPrefixCondition, selectTuples } from "@/src/lib/database/sql-statements";
 import { LANGUAGE_CONDITIONS, type Language } from "./schema";
 import type { Term } from "./terms";
 

@@ -1,4 +1,5 @@
-import { getPrefixCondition, type SqlReader } from "@/src/lib/database/sql-connection";
+import type { SqlReader } from "@/src/lib/database/sql-connection";
+import { getPrefixCondition } from "@/src/lib/database/sql-statements";
 import type { Lexicon } from "@/src/lib/esperanto/conversion";
 import {
   foldSpelling,

@@ -1,5 +1,6 @@
 import memoize from "lodash/memoize";
-import { selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { selectTuples } from "@/src/lib/database/sql-statements";
 import { buildSubstringExpression, buildWordStartExpression } from "./fts-expressions";
 import type { PartialQuery, TermFilter, Tier } from "./partial-query";
 import { buildPartialSql, SELECTIVE_KEY_LENGTH } from "./partial-sql";

@@ -1,4 +1,4 @@
-import { getPrefixCondition } from "@/src/lib/database/sql-connection";
+import { getPrefixCondition } from "@/src/lib/database/sql-statements";
 import { LANGUAGE_CONDITIONS } from "./schema";
 import { TIERS, type PartialQuery, type TermFilter, type Tier } from "./partial-query";
 

@@ -1,4 +1,5 @@
-import { insertRows, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { insertRows } from "@/src/lib/database/sql-statements";
 import { foldSpelling, normalizeSpelling } from "@/src/lib/esperanto/normalization";
 import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";
 

@@ -6,7 +6,8 @@ import {
 } from "@/src/lib/database/entry";
 import { decodeMorphemes, encodeMorphemes } from "@/src/lib/database/morpheme-codec";
 import { insertTerms, listTerms } from "@/src/lib/database/search-index/terms";
-import { insertRows, selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { insertRows, selectTuples } from "@/src/lib/database/sql-statements";
 import { inferTransitivity, isInfinitive } from "@/src/lib/esperanto/conjugation";
 import { normalizeSpelling, toSearchKey } from "@/src/lib/esperanto/normalization";
 import type { PartOfSpeech } from "@/src/lib/esperanto/part-of-speech";

@@ -1,5 +1,6 @@
 import type { EntryRef } from "@/src/lib/database/entry";
-import { insertRows, selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { insertRows, selectTuples } from "@/src/lib/database/sql-statements";
 
 /** The FSRS state of a practice card. Times are ISO strings in UTC. */
 export interface PracticeSchedule {

@@ -1,7 +1,8 @@
 import { subMinutes } from "date-fns/subMinutes";
 import uuid from "react-native-uuid";
 import type { EntryRef } from "@/src/lib/database/entry";
-import { insertRows, selectTuples, type SqlExecutor } from "@/src/lib/database/sql-connection";
+import type { SqlExecutor } from "@/src/lib/database/sql-connection";
+import { insertRows, selectTuples } from "@/src/lib/database/sql-statements";
 
 export interface HistoryItem {
   id: string;

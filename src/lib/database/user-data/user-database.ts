@@ -1,8 +1,5 @@
-import {
-  createSqlConnection,
-  getUserVersion,
-  type SqlConnection,
-} from "@/src/lib/database/sql-connection";
+import { createSqlConnection, type SqlConnection } from "@/src/lib/database/sql-connection";
+import { getUserVersion } from "@/src/lib/database/sql-statements";
 import type { DatabaseFiles } from "@/src/lib/platform/adapters";
 import { MIGRATIONS } from "./migrations";
 

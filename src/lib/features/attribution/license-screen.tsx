@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import licenseList from "@/assets/generated/licenses.json";
 import { AppText, SecondaryText } from "@/src/lib/components/app-text";
+import { NotFoundScreen } from "@/src/lib/components/feedback/not-found-screen";
 import { Card } from "@/src/lib/components/layout/card";
 import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { StackScreen } from "@/src/lib/components/layout/stack-screen";
-import { NotFoundScreen } from "@/src/lib/features/shell/not-found-screen";
 
 export function LicenseScreen({ packageName }: { packageName: string }): ReactNode {
   const licensedPackage = licenseList.packages.find(({ name }) => name === packageName);

@@ -1,6 +1,6 @@
 import times from "lodash/times";
 import { statSync } from "node:fs";
-import { isStorageFullError } from "@/src/lib/database/startup";
+import { isStorageFullError } from "@/src/lib/database/storage-errors";
 import { USER_DATABASE_FILE_NAME } from "@/src/lib/database/user-data/user-database";
 import {
   installWithUserData,

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { NotFoundScreen } from "@/src/lib/components/feedback/not-found-screen";
 import { QueryView } from "@/src/lib/components/feedback/query-view";
 import { PageScrollView } from "@/src/lib/components/layout/screen";
 import { StackScreen } from "@/src/lib/components/layout/stack-screen";
 import { BLOCK_GAP, MarkdownView } from "@/src/lib/components/markdown/markdown-view";
-import { NotFoundScreen } from "@/src/lib/features/shell/not-found-screen";
 import { useDatabaseQuery } from "@/src/lib/stores/repositories-context";
 import { loadExamples } from "./examples";
 import { listExampleWords } from "./figures/example-words";

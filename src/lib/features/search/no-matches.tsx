@@ -15,9 +15,9 @@ import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import { cleanText, hasSeveralWords } from "@/src/lib/esperanto/normalization";
 import type { SearchRequest } from "@/src/lib/search/search-query";
 import { showReaderText } from "@/src/lib/stores/reader-store";
+import { AnalysisCard } from "./analysis-card";
 import type { CompletedSearch } from "./result-list";
 import { useSearchText } from "./use-search-text";
-import { AnalysisCard } from "./word-card";
 
 function isSentence({ mode, fieldText }: SearchRequest): boolean {
   return mode !== "en_eo" && hasSeveralWords(fieldText);
@@ -26,8 +26,9 @@ function isSentence({ mode, fieldText }: SearchRequest): boolean {
 function getAdvice({ request, response }: CompletedSearch): string {
   if (response.analysis) return "It isn’t in the dictionary, but its parts are.";
   if (isSentence(request)) return "For a sentence, the Reader explains each word.";
-  if (request.mode !== "merged")
+  if (request.mode !== "merged") {
     return "Check the spelling, or switch to Merged to search both languages.";
+  }
   return "Check the spelling, or try a shorter word.";
 }
 

@@ -10,9 +10,9 @@ import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import type { SearchResponse } from "@/src/lib/search/search-entries";
 import { parseQuery, type SearchRequest } from "@/src/lib/search/search-query";
 import { FIRST_PAGE_RESULT_COUNT, MAX_RESULT_COUNT } from "@/src/lib/search/search-result";
+import { AnalysisCard } from "./analysis-card";
 import { ResultRow } from "./result-row";
 import { useIncrementalRows } from "./use-incremental-rows";
-import { AnalysisCard } from "./word-card";
 
 export interface CompletedSearch {
   request: SearchRequest;

@@ -6,6 +6,7 @@ import { SecondaryText } from "@/src/lib/components/app-text";
 import { ChipList } from "@/src/lib/components/controls/chip-list";
 import { Touchable } from "@/src/lib/components/controls/touchable";
 import { EntryRow } from "@/src/lib/components/entries/entry-row";
+import { WordCard } from "@/src/lib/components/entries/word-card";
 import { QueryView } from "@/src/lib/components/feedback/query-view";
 import { useCurrentTime } from "@/src/lib/components/hooks/use-current-time";
 import { useOpenEntry, type OpenEntry } from "@/src/lib/components/hooks/use-open-entry";
@@ -18,7 +19,6 @@ import { explainMorphemes, summarizeMeanings } from "@/src/lib/search/morpheme-m
 import { useDatabaseQuery } from "@/src/lib/stores/repositories-context";
 import { RADII } from "@/src/lib/theme/layout";
 import { useSearchText } from "./use-search-text";
-import { WordCard } from "./word-card";
 
 const RECENT_ENTRY_COUNT = 10;
 const EXAMPLE_QUERIES = ["cxefo", "malsanulejo", "rainbow"];

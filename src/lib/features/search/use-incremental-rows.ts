@@ -33,8 +33,9 @@ export function useIncrementalRows(resetKey: string): IncrementalRows {
   const onScroll: ScrollViewProps["onScroll"] = ({ nativeEvent: { contentOffset } }) => {
     isScrolled.current = contentOffset.y > 0;
     const neededBatchCount = 1 + Math.round(contentOffset.y / (rowHeight * ROW_BATCH_SIZE));
-    if (isScrolled.current && neededBatchCount > batchCount)
+    if (isScrolled.current && neededBatchCount > batchCount) {
       setScrolling({ resetKey, batchCount: neededBatchCount });
+    }
   };
 
   return {

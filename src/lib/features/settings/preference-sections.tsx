@@ -7,7 +7,7 @@ import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import { CONVERSION_SETTINGS, type ConversionSetting } from "@/src/lib/esperanto/conversion";
 import { SEARCH_MODE_LABELS, SEARCH_MODES, type SearchMode } from "@/src/lib/search/search-query";
 import { selectSearchMode } from "@/src/lib/stores/search-store";
-import { THEME_SETTINGS } from "@/src/lib/stores/settings";
+import { SETTING_LABELS, THEME_SETTINGS } from "@/src/lib/stores/settings";
 import { useChangeSettings, useSettings } from "@/src/lib/stores/settings-store";
 
 const MODE_DESCRIPTIONS: Record<SearchMode, string> = {
@@ -44,7 +44,7 @@ export function PreferenceSections(): ReactNode {
       <RowGroup>
         <PickerRow
           icon="theme"
-          label="Theme"
+          label={SETTING_LABELS.theme}
           values={THEME_SETTINGS}
           getValueLabel={capitalize}
           selectedValue={settings.theme}
@@ -52,7 +52,7 @@ export function PreferenceSections(): ReactNode {
         />
         <SwitchRow
           icon="morphemeColors"
-          label="Morpheme colors"
+          label={SETTING_LABELS.morphemeColors}
           isChecked={settings.morphemeColors}
           onPress={() => void changeSettings({ morphemeColors: !settings.morphemeColors })}
         />
@@ -61,7 +61,7 @@ export function PreferenceSections(): ReactNode {
       <RowGroup>
         <PickerRow
           icon="searchMode"
-          label="Default mode"
+          label={SETTING_LABELS.defaultMode}
           values={SEARCH_MODES}
           getValueLabel={(mode) => SEARCH_MODE_LABELS[mode]}
           descriptions={MODE_DESCRIPTIONS}
@@ -70,7 +70,7 @@ export function PreferenceSections(): ReactNode {
         />
         <PickerRow
           icon="conversion"
-          label="Input conversion"
+          label={SETTING_LABELS.conversion}
           values={CONVERSION_SETTINGS}
           getValueLabel={(conversion) => CONVERSION_LABELS[conversion]}
           descriptions={CONVERSION_DESCRIPTIONS}
@@ -79,7 +79,7 @@ export function PreferenceSections(): ReactNode {
         />
         <SwitchRow
           icon="history"
-          label="Keep history"
+          label={SETTING_LABELS.historyEnabled}
           isChecked={settings.historyEnabled}
           onPress={() => void changeSettings({ historyEnabled: !settings.historyEnabled })}
         />

@@ -24,7 +24,7 @@ function toEntryRow(entry: CsvEntry, remark?: string): PreviewRow {
 }
 
 function listNotices({ header, fields, titleRowCount, ignoredColumnNames }: CsvTable): string[] {
-  const notices = [];
+  const notices: string[] = [];
   if (!header) {
     const titles = fields.flatMap((field) => (field ? FIELD_TITLES[field] : []));
     notices.push(`There’s no header row, so the columns are read as ${titles.join(", ")}.`);

@@ -6,15 +6,8 @@ import type { Preferences } from "@/src/lib/features/backup/backup-schema";
 import type { RestorePlan } from "@/src/lib/features/backup/restore/plan-restore";
 import { planSettings } from "@/src/lib/features/backup/restore/plan-settings";
 import type { Backup } from "@/src/lib/features/backup/restore/read-backup";
+import { SETTING_LABELS } from "@/src/lib/stores/settings";
 import type { PreviewContent, PreviewRow } from "./preview-content";
-
-const SETTING_LABELS: Record<keyof Preferences, string> = {
-  theme: "Theme",
-  morphemeColors: "Morpheme colors",
-  defaultMode: "Default mode",
-  conversion: "Input conversion",
-  historyEnabled: "Keep history",
-};
 
 function listCountRows(
   { changes, addedFavoriteCount }: RestorePlan,
@@ -40,7 +33,7 @@ function listEntryRows(entries: readonly CustomEntryRecord[], keyPrefix: string)
 }
 
 function listNotices({ entries, omittedHistoryCount }: RestorePlan): string[] {
-  const notices = [];
+  const notices: string[] = [];
   if (entries.oversized.length > 0) {
     notices.push(
       `This phone keeps its own version of ${formatCount(entries.oversized.length, "word")}, because both versions don’t fit in one entry. Shorten yours and restore again.`,

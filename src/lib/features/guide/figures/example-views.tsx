@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SecondaryText } from "@/src/lib/components/app-text";
 import { EntryRow } from "@/src/lib/components/entries/entry-row";
+import { WordCard } from "@/src/lib/components/entries/word-card";
 import { useOpenEntry } from "@/src/lib/components/hooks/use-open-entry";
 import { Icon } from "@/src/lib/components/icon";
 import { RowGroup } from "@/src/lib/components/layout/card";
@@ -9,7 +10,6 @@ import { MorphemeWord } from "@/src/lib/components/morphemes/morpheme-word";
 import { findEnding } from "@/src/lib/esperanto/endings";
 import { getStemParts } from "@/src/lib/esperanto/morpheme";
 import type { Example } from "@/src/lib/features/guide/examples";
-import { WordCard } from "@/src/lib/features/search/word-card";
 import { WORD_SIZES } from "@/src/lib/theme/typography";
 
 export function ExampleCard({ title, example }: { title: string; example: Example }): ReactNode {

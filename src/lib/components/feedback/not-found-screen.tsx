@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { NotFoundView } from "@/src/lib/components/feedback/not-found-view";
 import { StackScreen } from "@/src/lib/components/layout/stack-screen";
+import { NotFoundView } from "./not-found-view";
 
 export function NotFoundScreen(): ReactNode {
   return (

@@ -1,4 +1,4 @@
-import { isStorageFullError } from "./startup";
+import { isStorageFullError } from "./storage-errors";
 
 test.each([
   ["database or disk is full", true],

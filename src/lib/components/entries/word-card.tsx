@@ -4,8 +4,6 @@ import { AppText, SecondaryText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/layout/card";
 import { HeadlineWord } from "@/src/lib/components/morphemes/morpheme-word";
 import type { MorphemePart } from "@/src/lib/esperanto/morpheme";
-import { summarizeMeanings } from "@/src/lib/search/morpheme-meanings";
-import type { WordAnalysis } from "@/src/lib/search/word-analysis";
 import { WORD_SIZES } from "@/src/lib/theme/typography";
 
 interface WordCardProps {
@@ -37,21 +35,6 @@ export function WordCard({
       <AppText style={styles.meaning}>{meaning}</AppText>
       <SecondaryText>{detail}</SecondaryText>
     </Card>
-  );
-}
-
-export function AnalysisCard({
-  analysis: { parts, ending },
-}: {
-  analysis: WordAnalysis;
-}): ReactNode {
-  return (
-    <WordCard
-      title="Built from parts"
-      morphemes={parts}
-      meaning={summarizeMeanings(parts)}
-      detail={ending.meaning}
-    />
   );
 }
 
