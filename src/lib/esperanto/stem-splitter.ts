@@ -137,14 +137,27 @@ function findCheapestSplit(stem: string, rootTable: RootTable): Split | undefine
   return splitsByOffset[stem.length]?.complete;
 }
 
+/** A word keeps the exception of the stem before its suffixes: korb-at-et becomes kor-bat-et. */
+function findInheritedException(
+  parts: readonly MorphemePart[],
+  rootTable: RootTable,
+): string[] | undefined {
+  const texts = parts.map(({ text }) => text);
+  for (let index = parts.length - 1; parts[index]?.kind === "suffix"; index--) {
+    const exception = rootTable.exceptionByStem.get(texts.slice(0, index).join(""));
+    if (exception) return [...exception, ...texts.slice(index)];
+  }
+  return undefined;
+}
+
 /**
  * Splits the lowercase `stem` into prefixes, roots, suffixes and linking endings.
  * Returns undefined when no sequence of known morphemes with a root spells it.
  */
 export function splitStem(stem: string, rootTable: RootTable): MorphemePart[] | undefined {
   const exception = rootTable.exceptionByStem.get(stem);
-  const split = exception
-    ? classifyParts(exception, rootTable)
-    : findCheapestSplit(stem, rootTable);
-  return split?.parts;
+  if (exception) return classifyParts(exception, rootTable)?.parts;
+  const parts = findCheapestSplit(stem, rootTable)?.parts;
+  const inheritedException = parts && findInheritedException(parts, rootTable);
+  return inheritedException ? classifyParts(inheritedException, rootTable)?.parts : parts;
 }

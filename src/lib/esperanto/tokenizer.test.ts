@@ -50,6 +50,7 @@ test.each([
   ["a suffix as a root", "malebla", "prefix(mal) root(ebl) ending(a)"],
   ["a participle", "irontaj", "root(ir) suffix(ont) ending(aj)"],
   ["an exception", "sentemajn", "root(sent) suffix(em) ending(ajn)"],
+  ["a suffix after an exception", "sentemulo", "root(sent) suffix(em) suffix(ul) ending(o)"],
   ["a pronoun", "mi", "root(mi)"],
   ["an inflected correlative", "tiujn", "root(tiu) ending(jn)"],
   ["a conjunction that is spelled like a root", "ĉar", "other(ĉar)"],
