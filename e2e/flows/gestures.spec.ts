@@ -11,6 +11,7 @@ import {
   scrollUntilVisible,
   swipeLeft,
   tapButton,
+  tapRadio,
   typeQuery,
 } from "@/e2e/support/actions";
 import { expect, test } from "@/e2e/support/test";
@@ -33,6 +34,14 @@ test("closes a sheet on a tap outside it", async ({ page }) => {
   await tapButton(page, "Theme, System");
   await tapButton(page, "Close");
   await expect(getButton(page, "Theme, System")).toBeVisible();
+});
+
+test("takes a choice from a sheet with reduced motion", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.goto("/settings");
+  await tapButton(page, "Theme, System");
+  await tapRadio(page, "Dark");
+  await expect(getButton(page, "Theme, Dark")).toBeVisible();
 });
 
 /** Taps `button` twice, and stops the clock so that the second tap comes as `title` appears. */

@@ -44,9 +44,19 @@ test("looks up the next word while the sheet is open", async ({ page }) => {
   await expect(getVisibleText(page, "plural of infano")).toBeInViewport();
 });
 
+test("scrolls a tapped word above the sheet", async ({ page }) => {
+  await readText(page, `${"La hundo kuras.\n\n".repeat(12)}Fine venis elefanto.`);
+  await getWord(page, "elefanto").tap();
+  await expect
+    .poll(async () => (await getWord(page, "elefanto").boundingBox()).y)
+    .toBeLessThan(page.viewportSize().height / 2);
+});
+
 test("keeps the scroll position after opening an entry", async ({ page }) => {
   await readText(page, `${"La hundo kuras.\n\n".repeat(60)}Fine venis elefanto.`);
   await scrollUntilVisible(page, getVisibleText(page, /^Tap any word/));
+  // Scrolled to its end, the text stays still on a tap.
+  await getWord(page, "elefanto").evaluate((word) => word.scrollIntoView());
   await getWord(page, "elefanto").tap();
   const expectedBox = await getWord(page, "elefanto").boundingBox();
 

@@ -56,7 +56,7 @@ export async function navigateTo(url) {
 
 // userEvent.press starts Android's ripple, whose native commands the Jest preset does not mock.
 export async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX: 0, pageY: 0 } });
   await advanceTime();
 }
 

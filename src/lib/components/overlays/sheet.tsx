@@ -17,6 +17,8 @@ import { usePalette } from "@/src/lib/theme/use-palette";
 import { Overlay, type OverlayProps } from "./overlay";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+/** The part of the window's height that an inspector may cover. */
+export const MAX_INSPECTOR_HEIGHT_RATIO = 0.5;
 
 function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   return (
@@ -33,7 +35,10 @@ function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode
 
 // The library's own background and handle present themselves to screen readers as sliders.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, styles.background, { backgroundColor: usePalette().surface }]} />;
+  const { surface, divider } = usePalette();
+  return (
+    <View style={[style, styles.background, { backgroundColor: surface, borderColor: divider }]} />
+  );
 }
 
 function SheetHandle(): ReactNode {
@@ -52,12 +57,13 @@ interface SheetProps extends OverlayProps {
 /** A bottom sheet whose content scrolls. */
 export function Sheet({ title, variant = "picker", onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isOpening, setIsOpening] = useState(true);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: DOUBLE_TAP_TIMEOUT_MS });
   const isFullHeight = variant === "search";
   const isInspector = variant === "inspector";
-  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
+  const { width, height } = useWindowDimensions();
+  const sideMargin = Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
   return (
     <Overlay title={title} isOpening={isOpening} onClose={onClose}>
       <BottomSheet
@@ -67,6 +73,7 @@ export function Sheet({ title, variant = "picker", onClose, children }: SheetPro
         accessibilityLabel={null}
         enablePanDownToClose
         enableDynamicSizing={!isFullHeight}
+        maxDynamicContentSize={isInspector ? height * MAX_INSPECTOR_HEIGHT_RATIO : undefined}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={insets.top + MIN_TOUCH_TARGET}
         animationConfigs={animationConfigs}
@@ -101,6 +108,9 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    // A shadow is invisible in the dark theme.
+    borderWidth: 1,
+    marginHorizontal: -1,
     boxShadow: "0 -4px 24px #00000030",
     pointerEvents: "none",
   },

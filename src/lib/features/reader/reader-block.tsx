@@ -19,7 +19,8 @@ export interface WordSelection {
 interface ReaderBlockProps {
   block: TextBlock;
   selectedTokenIndex: number | null;
-  onSelect: (selection: WordSelection) => void;
+  /** `tapY` is the distance of the tap from the top of the window. */
+  onSelect: (selection: WordSelection, tapY: number) => void;
 }
 
 export const ReaderBlock = memo(function ReaderBlock({
@@ -47,7 +48,9 @@ export const ReaderBlock = memo(function ReaderBlock({
         // Screen readers reach text nested in other text only if it is a link.
         role="link"
         aria-label={isUnknown ? `${token.text}, unknown word` : undefined}
-        onPress={() => onSelect({ blockStart: block.start, tokenIndex, token })}
+        onPress={({ nativeEvent }) =>
+          onSelect({ blockStart: block.start, tokenIndex, token }, nativeEvent.pageY)
+        }
         style={[
           isUnknown && styles.unknownWord,
           tokenIndex === selectedTokenIndex && {

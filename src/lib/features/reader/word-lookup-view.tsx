@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, SecondaryText } from "@/src/lib/components/app-text";
+import { AppText, SecondaryText, StrongText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/controls/button";
 import { AddCustomEntryButton } from "@/src/lib/components/entries/add-custom-entry-button";
 import { EntryRow, type EntryRowProps } from "@/src/lib/components/entries/entry-row";
@@ -24,7 +24,7 @@ import type { TextToken } from "./text-blocks";
 
 interface WordSummaryProps {
   morphemes: readonly MorphemePart[];
-  grammar: string;
+  grammar: ReactNode;
   /** Beside the word. */
   action?: ReactNode;
   button: ReactNode;
@@ -92,6 +92,13 @@ function LookupContent({
     const morphemes = inflection
       ? inflectMorphemes(entry.morphemes, inflection.rule)
       : entry.morphemes;
+    const grammar = inflection ? (
+      <>
+        {inflection.rule.description} of <StrongText>{entry.eo}</StrongText>
+      </>
+    ) : (
+      PART_OF_SPEECH_LABELS[entry.pos].name
+    );
     const otherRows = otherResults.map((result) => ({
       entry: result.entry,
       reason: describeInflection(result),
@@ -101,7 +108,7 @@ function LookupContent({
       <>
         <WordSummary
           morphemes={morphemes}
-          grammar={describeInflection(bestResult) ?? PART_OF_SPEECH_LABELS[entry.pos].name}
+          grammar={grammar}
           action={<FavoriteButton entry={entry} />}
           button={
             <Button
