@@ -24,7 +24,7 @@ describe("startup failures", () => {
   test.each([
     ["The dictionary didn’t open", "dictionaryOpen", true],
     ["Your saved words didn’t open", "userDatabaseOpen", true],
-    ["Your phone is out of space", "userDatabaseOpen", "database or disk is full"],
+    ["Your device is out of space", "userDatabaseOpen", "database or disk is full"],
   ])("“%s” stays until Retry succeeds", async (title, faultName, fault) => {
     const { faults } = await launchApp({ history: ["kato"], faults: { [faultName]: fault } });
     await pressControl("Retry");

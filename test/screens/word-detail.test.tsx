@@ -57,7 +57,7 @@ describe("content", () => {
   test("lists a stem without a known root as a part", async () => {
     const record = createCustomEntryRecord({ eo: "memeo" });
     await launchApp({ customEntries: [record], url: `/entry/c:${record.id}` });
-    expect(screen.getByLabelText("meme, other, no known root")).toBeOnTheScreen();
+    expect(screen.getByLabelText("meme, other, not in the dictionary")).toBeOnTheScreen();
   });
 
   test("shows a function word with its part of speech and no parts or links", async () => {

@@ -38,7 +38,7 @@ export async function explainMorphemes(
     const isInsideWord = (morphemes[index + 1]?.kind ?? "other") !== "other";
     if (morpheme.kind === "other") {
       const isUnknownStem = isInsideWord && hasOnlyEsperantoLetters(text);
-      return isUnknownStem ? [{ ...morpheme, meaning: "no known root", root: null }] : [];
+      return isUnknownStem ? [{ ...morpheme, meaning: "not in the dictionary", root: null }] : [];
     }
     if (morpheme.kind === "root") return [{ ...morpheme, meaning: root?.meaning ?? "", root }];
     // A preposition used as a prefix has its meaning in the root table.

@@ -8,7 +8,8 @@ import { MAX_BAR_FONT_SCALE } from "@/src/lib/theme/typography";
 import { usePalette } from "@/src/lib/theme/use-palette";
 import { Touchable } from "./touchable";
 
-type ButtonVariant = "primary" | "tonal" | "destructive" | "text";
+/** "bar" is a text button in a bar, where text grows less with the system font size. */
+type ButtonVariant = "primary" | "tonal" | "destructive" | "text" | "bar";
 
 const COLORS_BY_VARIANT: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> =
   {
@@ -16,6 +17,7 @@ const COLORS_BY_VARIANT: Record<ButtonVariant, { background?: ColorName; foregro
     tonal: { background: "accentSurface", foreground: "accent" },
     destructive: { background: "error", foreground: "onError" },
     text: { foreground: "accent" },
+    bar: { foreground: "accent" },
   };
 
 interface ButtonProps {
@@ -52,8 +54,9 @@ export function Button({
       <AppText
         variant="bodyStrong"
         color={foreground}
-        isCentered
-        maxFontSizeMultiplier={variant === "text" ? MAX_BAR_FONT_SCALE : undefined}
+        // A centered label would move away from its icon when it wraps.
+        isCentered={!icon}
+        maxFontSizeMultiplier={variant === "bar" ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

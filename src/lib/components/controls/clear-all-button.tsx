@@ -13,7 +13,7 @@ export function ClearAllButton(props: ClearAllButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button variant="text" label="Clear all" onPress={() => setIsConfirming(true)} />
+      <Button variant="bar" label="Clear all" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmActionDialog
           {...props}

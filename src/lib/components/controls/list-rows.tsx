@@ -9,6 +9,8 @@ import { Touchable } from "./touchable";
 interface RowContentProps {
   icon?: IconName;
   label: string;
+  /** Shows instead of `label`, which a screen reader still says. */
+  labelView?: ReactNode;
   /** A second line below the label. */
   description?: string;
   /** The current value, at the end of the row. */
@@ -19,6 +21,7 @@ interface RowContentProps {
 function RowContent({
   icon,
   label,
+  labelView,
   description,
   value,
   isDestructive,
@@ -28,9 +31,11 @@ function RowContent({
       {icon && <Icon name={icon} color={isDestructive ? "error" : "secondaryText"} />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
-          <AppText color={isDestructive ? "error" : "text"} style={styles.wrappingText}>
-            {label}
-          </AppText>
+          {labelView ?? (
+            <AppText color={isDestructive ? "error" : "text"} style={styles.wrappingText}>
+              {label}
+            </AppText>
+          )}
           {value !== undefined && (
             <SecondaryText style={styles.wrappingText}>{value}</SecondaryText>
           )}

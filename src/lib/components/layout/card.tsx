@@ -21,16 +21,16 @@ export const Divider = memo(function Divider(): ReactNode {
 
 /** A card without padding that puts a divider between its children. */
 export function RowGroup({ style, children }: Omit<CardProps, "color">): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
     <Card style={[styles.rowGroup, style]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -5,8 +5,8 @@ import { RADII } from "@/src/lib/theme/layout";
 import { RowGroup } from "./card";
 
 interface ScrollingTableProps {
-  columnTitles: readonly string[];
-  rows: readonly { title: string; cells: readonly ReactNode[] }[];
+  columnTitles: readonly ReactNode[];
+  rows: readonly { title: ReactNode; cells: readonly ReactNode[] }[];
   /** Widths in points, at a font scale of 1. */
   rowTitleWidth: number;
   minCellWidth: number;
@@ -22,8 +22,8 @@ export function ScrollingTable({
   const { fontScale } = useWindowDimensions();
   const headerRow = {
     title: "",
-    cells: columnTitles.map((title) => (
-      <SecondaryText key={title} variant="caption">
+    cells: columnTitles.map((title, index) => (
+      <SecondaryText key={index} variant="caption">
         {title}
       </SecondaryText>
     )),
@@ -37,8 +37,8 @@ export function ScrollingTable({
       contentContainerStyle={styles.growing}
     >
       <RowGroup style={styles.growing}>
-        {[headerRow, ...rows].map(({ title, cells }) => (
-          <View key={title} style={styles.row}>
+        {[headerRow, ...rows].map(({ title, cells }, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
             <SecondaryText variant="caption" style={{ width: rowTitleWidth * fontScale }}>
               {title}
             </SecondaryText>

@@ -81,9 +81,8 @@ export function HeadlineWord({
   const fittingSize = Math.floor(
     (fontSize * availableWidth) / estimateWordWidth(props.morphemes, fontSize * fontScale),
   );
-  return (
-    <MorphemeWord {...props} fontSize={clamp(fittingSize, MIN_HEADLINE_FONT_SIZE, fontSize)} />
-  );
+  const minSize = Math.max(WORD_SIZES.table, Math.round(MIN_HEADLINE_FONT_SIZE / fontScale));
+  return <MorphemeWord {...props} fontSize={clamp(fittingSize, minSize, fontSize)} />;
 }
 
 const styles = StyleSheet.create({

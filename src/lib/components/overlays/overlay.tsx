@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { Snackbar } from "@/src/lib/components/feedback/snackbar";
 import { useAnnouncement } from "@/src/lib/components/hooks/use-announcement";
+import { MAX_CONTENT_WIDTH } from "@/src/lib/theme/layout";
 
 const useOverlayStore = create(() => ({ openCount: 0 }));
 
@@ -73,7 +74,9 @@ export function Overlay(props: OverlayProps & { isOpening: boolean }): ReactNode
       >
         {children}
         {isOpening && <TouchBlocker />}
-        <Snackbar style={{ top: insets.top + 8 }} />
+        <View style={styles.column}>
+          <Snackbar style={{ top: insets.top + 8 }} />
+        </View>
       </View>
     </Portal>
   );
@@ -81,4 +84,12 @@ export function Overlay(props: OverlayProps & { isOpening: boolean }): ReactNode
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  column: {
+    position: "absolute",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    height: "100%",
+    pointerEvents: "box-none",
+  },
 });

@@ -4,17 +4,17 @@ import { MarkdownScreen } from "@/src/lib/components/markdown/markdown-screen";
 const PRIVACY_MARKDOWN = `
 # Your words stay yours
 
-Everything you look up is answered on your phone.
+Everything you look up is answered on your device.
 
 > **Vortero collects nothing**
 > It has no account, no ads and no analytics. It never connects to the internet, and it asks for no permissions.
 
 ## Where your data is
 
-- **On this phone**
+- **On this device**
   Your custom entries, favorites, practice schedules, history and settings are stored here. Deleting the app deletes them.
-- **In your phone’s own backup**
-  If your phone backs up its apps, for example to iCloud or Google, that backup can include them.
+- **In your device’s own backup**
+  If your device backs up its apps, for example to iCloud or Google, that backup can include them.
 
 ## Only when you tap
 

@@ -12,7 +12,7 @@ import {
 } from "@/src/lib/esperanto/conjugation";
 import { WORD_SIZES } from "@/src/lib/theme/typography";
 
-const TENSE_COLUMN_WIDTH = 48;
+const TENSE_COLUMN_WIDTH = 52;
 
 export function ParticipleTable({ verb, voice }: { verb: Entry; voice: Voice }): ReactNode {
   const rows = PARTICIPLES.filter((participle) => participle.voice === voice).map(

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import capitalize from "lodash/capitalize";
 import { useRef, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Button } from "@/src/lib/components/controls/button";
 import { PickerRow } from "@/src/lib/components/controls/picker-row";
@@ -85,8 +86,8 @@ export function CustomEntryForm({
 
   const topBar = (
     <TopBar
-      leading={<Button variant="text" label="Cancel" onPress={goBack} />}
-      actions={<Button variant="text" label="Save" onPress={submitForm} />}
+      leading={<Button variant="bar" label="Cancel" onPress={goBack} style={styles.cancelButton} />}
+      actions={<Button variant="bar" label="Save" onPress={submitForm} style={styles.saveButton} />}
     >
       <TopBarTitle isCentered title={editedEntry ? "Edit entry" : "New entry"} />
     </TopBar>
@@ -124,3 +125,9 @@ export function CustomEntryForm({
     </Screen>
   );
 }
+
+// Equal widths center the title between the two buttons.
+const styles = StyleSheet.create({
+  cancelButton: { minWidth: 80, justifyContent: "flex-start" },
+  saveButton: { minWidth: 80, justifyContent: "flex-end" },
+});

@@ -39,7 +39,9 @@ function GlossRow({
   return (
     <View style={[styles.glossRow, error && styles.glossRowWithError]}>
       <View style={styles.inputLine}>
-        <SecondaryText aria-hidden>{glossNumber}</SecondaryText>
+        <SecondaryText aria-hidden style={styles.number}>
+          {glossNumber}
+        </SecondaryText>
         <TextField
           {...focusProps}
           ref={ref}
@@ -108,6 +110,7 @@ const styles = StyleSheet.create({
   glossRow: { paddingLeft: 14 },
   glossRowWithError: { paddingBottom: 8 },
   inputLine: { flexDirection: "row", alignItems: "center" },
+  number: { fontVariant: ["tabular-nums"] },
   input: { flex: 1, paddingHorizontal: 12 },
   addButton: { justifyContent: "flex-start", borderRadius: 0 },
   limitNotice: { padding: 14 },

@@ -5,6 +5,7 @@ import { RadioRow } from "@/src/lib/components/controls/list-rows";
 import { SearchField } from "@/src/lib/components/controls/search-field";
 import { QueryView } from "@/src/lib/components/feedback/query-view";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
+import { MorphemeWord } from "@/src/lib/components/morphemes/morpheme-word";
 import { applyFieldEdit, EMPTY_FIELD_INPUT } from "@/src/lib/esperanto/field-input";
 import { useAdapters } from "@/src/lib/platform/adapters-context";
 import { listRecentRootIds } from "@/src/lib/stores/recent-roots";
@@ -71,6 +72,9 @@ export function RootPicker({ headword, selectedRootId, onSelect }: RootPickerPro
                   <RadioRow
                     key={id}
                     label={`${text}-`}
+                    labelView={
+                      <MorphemeWord role="none" morphemes={[{ text: `${text}-`, kind: "root" }]} />
+                    }
                     description={meaning}
                     isChecked={id === selectedRootId}
                     onPress={() => onSelect(id)}

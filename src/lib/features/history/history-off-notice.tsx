@@ -17,7 +17,7 @@ export function HistoryOffNotice(): ReactNode {
         History is off. New words aren’t added.
       </AppText>
       <Button
-        variant="text"
+        variant="bar"
         label="Turn on"
         onPress={() => void changeSettings({ historyEnabled: true })}
       />

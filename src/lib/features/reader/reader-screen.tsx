@@ -16,7 +16,7 @@ export function ReaderScreen(): ReactNode {
     <StackScreen
       title="Reader"
       avoidsKeyboard
-      actions={<Button variant="text" label="Edit" onPress={() => editReaderText(text)} />}
+      actions={<Button variant="bar" label="Edit" onPress={() => editReaderText(text)} />}
     >
       <ReadingView key={text} text={text} />
     </StackScreen>

@@ -11,10 +11,10 @@ const FAILURE_TEXTS: Record<StartupFailure, { title: string; message: string }> 
   dictionary: {
     title: "The dictionary didn’t open",
     message:
-      "Your favorites and custom entries are safe. If your phone is low on space, free some and try again.",
+      "Your favorites and custom entries are safe. If your device is low on space, free some and try again.",
   },
   storageFull: {
-    title: "Your phone is out of space",
+    title: "Your device is out of space",
     message: "Your favorites and custom entries are safe. Free some space and try again.",
   },
   userDataNewer: {
@@ -25,7 +25,7 @@ const FAILURE_TEXTS: Record<StartupFailure, { title: string; message: string }> 
   userDataUnreadable: {
     title: "Your saved words didn’t open",
     message:
-      "The file with your favorites and custom entries couldn’t be read. It is kept unchanged, but removing the app would delete it. Restart your phone and try again.",
+      "The file with your favorites and custom entries couldn’t be read. It is kept unchanged, but removing the app would delete it. Restart your device and try again.",
   },
 };
 

@@ -28,7 +28,7 @@ export function CustomEntryActions({ entry, onDelete }: CustomEntryActionsProps)
       {isConfirming && (
         <ConfirmActionDialog
           title={`Delete “${entry.eo}”?`}
-          message="It also leaves your favorites and history. This can’t be undone."
+          message="It’s also removed from your favorites and history. This can’t be undone."
           confirmLabel="Delete"
           onConfirm={() => onDelete(entry)}
           onClose={() => setIsConfirming(false)}

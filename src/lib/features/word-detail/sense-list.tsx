@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText, SecondaryText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/layout/card";
 
-/** Usage hints in parentheses are grey. */
+/** Usage hints in parentheses are grey, unless they are the whole sense. */
 function Sense({ text }: { text: string }): ReactNode {
   return (
     <AppText variant="large" selectable style={styles.sense}>
       {text.split(/(\([^)]*\))/).map((part, index) =>
-        part.startsWith("(") ? (
+        part.startsWith("(") && part !== text ? (
           <AppText key={index} variant="large" color="secondaryText">
             {part}
           </AppText>

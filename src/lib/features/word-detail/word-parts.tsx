@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, SecondaryText } from "@/src/lib/components/app-text";
@@ -8,18 +9,28 @@ import { RowGroup } from "@/src/lib/components/layout/card";
 import { SectionHeading } from "@/src/lib/components/layout/section-heading";
 import { MorphemeLegend } from "@/src/lib/components/morphemes/morpheme-legend";
 import { MorphemeWord } from "@/src/lib/components/morphemes/morpheme-word";
+import { estimateWordWidth } from "@/src/lib/components/morphemes/word-width";
 import { useSettings } from "@/src/lib/stores/settings-store";
 import { PAGE_MARGIN } from "@/src/lib/theme/layout";
+import { WORD_SIZES } from "@/src/lib/theme/typography";
 import type { LinkedPart } from "./word-detail";
 
 const DISCLOSURE_ICON_SIZE = 20;
+const MIN_MORPHEME_COLUMN_WIDTH = 52;
+const MAX_MORPHEME_COLUMN_WIDTH = 110;
 
-function PartRow({ part, onPress }: { part: LinkedPart; onPress?: () => void }): ReactNode {
+interface PartRowProps {
+  part: LinkedPart;
+  morphemeColumnWidth: number;
+  onPress?: () => void;
+}
+
+function PartRow({ part, morphemeColumnWidth, onPress }: PartRowProps): ReactNode {
   const label = `${part.text}, ${part.kind}, ${part.meaning}`;
   const content = (
     <>
       <View style={styles.texts}>
-        <View style={styles.morpheme}>
+        <View style={[styles.morpheme, { minWidth: morphemeColumnWidth }]}>
           <MorphemeWord morphemes={[part]} role="none" />
         </View>
         <AppText style={styles.meaning}>{part.meaning}</AppText>
@@ -49,6 +60,11 @@ interface WordPartsProps {
 
 export function WordParts({ parts, onOpenRoot, onOpenEntry }: WordPartsProps): ReactNode {
   const hasColors = useSettings((settings) => settings.morphemeColors);
+  const morphemeColumnWidth = clamp(
+    Math.max(...parts.map((part) => estimateWordWidth([part], WORD_SIZES.row))),
+    MIN_MORPHEME_COLUMN_WIDTH,
+    MAX_MORPHEME_COLUMN_WIDTH,
+  );
 
   function getPressHandler({ root, affixEntryRef }: LinkedPart): (() => void) | undefined {
     if (root) return () => onOpenRoot(root.id);
@@ -63,7 +79,12 @@ export function WordParts({ parts, onOpenRoot, onOpenEntry }: WordPartsProps): R
           <SecondaryText style={styles.row}>This word has no smaller parts.</SecondaryText>
         )}
         {parts.map((part) => (
-          <PartRow key={part.start} part={part} onPress={getPressHandler(part)} />
+          <PartRow
+            key={part.start}
+            part={part}
+            morphemeColumnWidth={morphemeColumnWidth}
+            onPress={getPressHandler(part)}
+          />
         ))}
         {hasColors && <MorphemeLegend />}
       </RowGroup>
@@ -87,7 +108,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  morpheme: { minWidth: 52, maxWidth: "100%" },
+  morpheme: { maxWidth: "100%" },
   meaning: { flexGrow: 1, flexShrink: 1 },
   disclosure: { width: DISCLOSURE_ICON_SIZE },
 });

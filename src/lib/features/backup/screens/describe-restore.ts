@@ -36,7 +36,7 @@ function listNotices({ entries, omittedHistoryCount }: RestorePlan): string[] {
   const notices: string[] = [];
   if (entries.oversized.length > 0) {
     notices.push(
-      `This phone keeps its own version of ${formatCount(entries.oversized.length, "word")}, because both versions don’t fit in one entry. Shorten yours and restore again.`,
+      `This device keeps its own version of ${formatCount(entries.oversized.length, "word")}, because both versions don’t fit in one entry. Shorten yours and restore again.`,
     );
   }
   if (omittedHistoryCount > 0) {
@@ -57,7 +57,7 @@ export function describeRestore(
   const hasChanges = countRows.length > 0;
   const effect = hasChanges
     ? "Restoring deletes nothing and keeps your newer edits."
-    : "It has nothing to add to this phone.";
+    : "It has nothing to add to this device.";
   return {
     summary: `Backup from ${format(backup.createdAt, "MMMM d, yyyy")}. ${effect}`,
     notices: listNotices(plan),

@@ -42,7 +42,7 @@ export function ExportScreen(): ReactNode {
             <SectionHeading title="Backup" isFirst />
             <Card style={styles.card}>
               <AppText>
-                Vortero has no account, so your words are only on this phone. Keep a backup
+                Vortero has no account, so your words are only on this device. Keep a backup
                 somewhere else.
               </AppText>
               <SecondaryText>

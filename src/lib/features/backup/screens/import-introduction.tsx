@@ -19,8 +19,11 @@ export function ImportIntroduction(): ReactNode {
         <InfoRow
           icon="file"
           label="A word list (CSV)"
-          description={`Adds each row as a custom entry. Up to ${formatCount(MAX_CSV_ROW_COUNT, "row")} and ${MAX_CSV_MEGABYTES} MB.`}
+          description={`Adds each row as a custom entry. Up to ${formatCount(MAX_CSV_ROW_COUNT, "row")} and ${MAX_CSV_MEGABYTES}\u00a0MB.`}
         />
+      </RowGroup>
+      <SectionHeading title="Your words are safe" />
+      <RowGroup>
         <InfoRow
           icon="privacy"
           label="Nothing is deleted"

@@ -21,7 +21,7 @@ export function ImportScreen(): ReactNode {
         <Button icon="file" label="Choose a file" onPress={chooseFile} />
       ) : (
         <Button
-          variant="tonal"
+          variant={step.name === "refused" ? "primary" : "tonal"}
           label={step.name === "preview" ? "Change file" : "Choose another file"}
           onPress={chooseFile}
         />

@@ -81,7 +81,7 @@ export function useImport(): ImportState {
       return;
     }
     const message = (await restoreSettings(prepared.backup.settings))
-      ? "Your words are back on this phone."
+      ? "Your words are back on this device."
       : "Your words are back, but your settings weren’t saved. Restore the file again to add them.";
     setStep({ name: "done", title: "Backup restored", message });
   }

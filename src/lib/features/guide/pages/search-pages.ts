@@ -57,7 +57,7 @@ Six letters have an accent. Type **x** or **h** after the plain letter: *cxefo* 
 ## Input conversion in Settings
 
 - **Auto X+H**
-  Takes both systems and checks the dictionary. *Shipo* becomes *ŝipo*, but “church” and *flughaveno* stay as they are.
+  Takes both systems and checks the dictionary: *shipo* becomes *ŝipo*, but “church” and *flughaveno* stay as they are.
 - **X only, H only**
   Converts every pair of that system, even in English words.
 - **Off**

@@ -86,7 +86,7 @@ export const BACKUPS_PAGE: GuidePage = {
     `
 # Keep a copy
 
-Vortero has no account, so your words live on this phone. Save a backup from Settings now and then, and keep it somewhere else.
+Vortero has no account, so your words live on this device. Save a backup from Settings now and then, and keep it somewhere else.
 
 ## Save a file
 

@@ -11,7 +11,7 @@ export const MORPHEME_COLORS_PAGE: GuidePage = {
 
 Esperanto builds words from small parts called morphemes. Each kind has its own color and underline.
 `,
-    { type: "wordCard", title: "Five parts, one word", word: "malsanulejo" },
+    { type: "wordCard", title: "One word, part by part", word: "malsanulejo" },
     { type: "colorLegend" },
     `
 ## The four kinds
