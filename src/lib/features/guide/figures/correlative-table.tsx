@@ -8,7 +8,7 @@ import { ExampleCell } from "./example-views";
 /** Fits "individual". */
 const ROW_TITLE_WIDTH = 64;
 /** Fits "for some reason" on one line, which keeps the words of a row aligned. */
-const MIN_CELL_WIDTH = 92;
+const MIN_CELL_WIDTH = 100;
 
 function renderTitle(text: string, meaning: string): ReactNode {
   return (
